@@ -1,0 +1,3 @@
+import type { Translations } from '@/i18n/translations';
+
+export const subscription: Translations['subscription'] = {};
