@@ -1,1 +1,81 @@
-export const routines = {};
+export const routines = {
+  title: 'Routines',
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  lastSession: {
+    title: 'Last session: %{date}',
+    emptyTitle: 'No sessions yet',
+    emptyHint: 'Pick a routine to see its steps.',
+    repeat: 'Repeat',
+  },
+  scenarios: {
+    brows: {
+      title: 'Brow & Eye Break',
+      description: 'A short pause from the screen, along the brows and out to the temples.',
+    },
+    forehead: {
+      title: 'Forehead Unwind',
+      description: 'Slow strokes up and outward, for after a long spell of concentration.',
+    },
+    cheeks: {
+      title: 'Cheek Refresh',
+      description: 'Long, light sweeps from the center of the face out to the ears.',
+    },
+    mouth: {
+      title: 'Easy Smile',
+      description: 'Small strokes around the lips, for the end of a day of talking.',
+    },
+    jaw: {
+      title: 'Jaw Unwind',
+      description: 'Let your teeth part and take a few minutes over the chewing muscles.',
+    },
+    morning: {
+      title: 'Morning Refresh',
+      description: 'One pass from jaw to forehead that fits into your morning skincare.',
+    },
+    evening: {
+      title: 'Evening Full Face',
+      description: 'Every area in turn, unhurried, with six acupoints to close the day.',
+    },
+  },
+  areas: {
+    brows: 'Brows',
+    forehead: 'Forehead',
+    cheeks: 'Cheeks',
+    mouth: 'Mouth',
+    jaw: 'Jaw',
+    full: 'Full face',
+  },
+  method: 'Method',
+  methods: { hands: 'Hands', tool: 'Tool' },
+  phases: { warmup: 'Warm-up', care: 'Facial care', acupressure: 'Finishing acupressure' },
+  minuteCount: '%{count} min',
+  stepCount: { one: '%{count} step', other: '%{count} steps' },
+  repCount: { one: '%{count} rep', other: '%{count} reps' },
+  tempo: '%{seconds} seconds per rep',
+  aboutAcupoint: 'About this acupoint',
+  start: 'Start guided session',
+  preparation: {
+    title: 'Preparation',
+    items: {
+      wash: 'Clean hands and face',
+      eyewear: 'No glasses or contacts',
+      hair: 'Hair back',
+      oil: 'Facial oil',
+      tissue: 'Tissue',
+      tool: 'Gua sha tool, clean and unchipped',
+      phone: 'Phone at eye level',
+    },
+  },
+  toolGuide: {
+    title: 'Using the tool',
+    angle: { title: 'Angle', body: 'Almost flat, about 15° to the skin.' },
+    longEdge: { title: 'Long edge', body: 'Cheeks and forehead.' },
+    notch: { title: 'Notch', body: 'Jawline and brows.' },
+    pressure: {
+      title: 'Light pressure, always on oil',
+      body: 'Glide one way and take the tool off the skin to return. Never use it on the lips or directly under the eyes.',
+    },
+    handsInstead:
+      'Use your hands instead if you have rosacea. If you take blood thinners or have a bleeding disorder or a history of clots, skip the tool and ask a clinician first.',
+  },
+};
