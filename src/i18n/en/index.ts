@@ -3,6 +3,7 @@ import { acupointTexts } from './acupointTexts';
 import { backup } from './backup';
 import { camera } from './camera';
 import { common } from './common';
+import { feedback } from './feedback';
 import { legal } from './legal';
 import { profile } from './profile';
 import { reminder } from './reminder';
@@ -18,6 +19,7 @@ export const en = {
   backup,
   camera,
   common,
+  feedback,
   legal,
   profile,
   reminder,

@@ -5,6 +5,7 @@ import { acupointTexts } from './acupointTexts';
 import { backup } from './backup';
 import { camera } from './camera';
 import { common } from './common';
+import { feedback } from './feedback';
 import { legal } from './legal';
 import { profile } from './profile';
 import { reminder } from './reminder';
@@ -20,6 +21,7 @@ export const ja: Translations = {
   backup,
   camera,
   common,
+  feedback,
   legal,
   profile,
   reminder,

@@ -1,0 +1,29 @@
+import type { Translations } from '@/i18n/translations';
+
+export const feedback: Translations['feedback'] = {
+  completedTitle: 'ケア完了',
+  endedEarlyTitle: '途中で終了しました',
+  summary: { duration: '時間', steps: 'ステップ' },
+  question: 'いかがでしたか？',
+  feelings: {
+    1: '不快感があった',
+    2: '少し違和感があった',
+    3: 'ふつう',
+    4: 'リラックスできた',
+    5: 'とてもリラックスできた',
+  },
+  note: {
+    label: 'メモ',
+    placeholder: 'メモを追加（任意）',
+    tooLong: '%{count}文字オーバーしています',
+  },
+  skip: 'スキップ',
+  saveFailed:
+    '端末に保存できませんでした。入力内容は残っています。空き容量を確保して、もう一度お試しください。',
+  discard: {
+    title: '入力内容を破棄しますか？',
+    body: '気分とメモの変更はまだ保存されていません。',
+    confirm: '破棄',
+    cancel: '編集を続ける',
+  },
+};
