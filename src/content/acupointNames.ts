@@ -72,7 +72,7 @@ const NAME_ROWS: Record<AcupointId, NameRow> = {
 };
 
 const ALIASES: Partial<Record<AcupointId, readonly string[]>> = {
-  'EX-HN3': ['GV29'],
+  'EX-HN3': ['GV29', 'Third Eye'],
   BL2: ['Zanzhu'],
   ST6: ['頬車'],
   BL1: ['晴明'],

@@ -1,9 +1,11 @@
 import { getElement } from '@/face/arrayElement';
 import type { FacePath } from '@/face/facePath';
-import { LANDMARKS } from '@/face/landmarks';
+import { getLandmark } from '@/face/landmarks';
+import type { TranslationKey } from '@/i18n/translations';
 
 import { ACUPOINT_IDS, type AcupointId } from './acupointIds';
 import { type AcupointNames, getAcupointAliases, getAcupointNames } from './acupointNames';
+import { getFacePath } from './facePaths';
 
 export const ACUPOINT_AREAS = ['brows', 'forehead', 'cheeks', 'mouth', 'jaw'] as const;
 export type AcupointArea = (typeof ACUPOINT_AREAS)[number];
@@ -21,13 +23,13 @@ type Meridian =
 
 export interface Acupoint {
   readonly id: AcupointId;
-  readonly nameKey: `acupointTexts.${AcupointId}.name`;
+  readonly nameKey: TranslationKey;
   /** The location in a few words, for list rows. */
-  readonly summaryKey: `acupointTexts.${AcupointId}.summary`;
-  readonly locationKey: `acupointTexts.${AcupointId}.location`;
+  readonly summaryKey: TranslationKey;
+  readonly locationKey: TranslationKey;
   /** The technique, or the reason that a reference-only point has none. */
-  readonly detailKey: `acupointTexts.${AcupointId}.detail`;
-  readonly cautionKey: `acupointTexts.${AcupointId}.caution`;
+  readonly detailKey: TranslationKey;
+  readonly cautionKey: TranslationKey;
   /** Fractions of the face diagram, for the left-side or midline point. */
   readonly diagramX: number;
   readonly diagramY: number;
@@ -89,8 +91,8 @@ const ATTRIBUTES: Record<AcupointId, Pick<Acupoint, 'meridian' | 'area'> & Usage
 };
 
 function createAcupoint(id: AcupointId, index: number): Acupoint {
-  const landmark = LANDMARKS.find(({ name, side }) => name === id && side !== 'right');
-  if (!landmark) throw new Error(`No left-side or midline landmark is named ${id}`);
+  const path = getFacePath(id);
+  const landmark = getLandmark(getElement(path.landmarkIds, 0));
 
   return {
     id,
@@ -105,13 +107,7 @@ function createAcupoint(id: AcupointId, index: number): Acupoint {
     names: getAcupointNames(id),
     aliases: getAcupointAliases(id),
     ...ATTRIBUTES[id],
-    path: {
-      id,
-      motionType: 'press',
-      landmarkIds: [landmark.id],
-      side: 'both',
-      direction: 'forward',
-    },
+    path,
   };
 }
 
