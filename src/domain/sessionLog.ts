@@ -61,3 +61,12 @@ export function sortLogsNewestFirst(logs: readonly SessionLog[]): SessionLog[] {
     .sort((first, second) => second.endedAtMs - first.endedAtMs)
     .map(({ log }) => log);
 }
+
+/** Returns `logs`, which are sorted newest first, with `log` inserted or replaced by ID. */
+export function upsertLog(logs: readonly SessionLog[], log: SessionLog): SessionLog[] {
+  const nextLogs = logs.filter(({ id }) => id !== log.id);
+  const endedAtMs = Date.parse(log.endedAt);
+  const olderLogIndex = nextLogs.findIndex(({ endedAt }) => Date.parse(endedAt) <= endedAtMs);
+  nextLogs.splice(olderLogIndex === -1 ? nextLogs.length : olderLogIndex, 0, log);
+  return nextLogs;
+}
