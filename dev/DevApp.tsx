@@ -1,0 +1,28 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Linking, Platform } from 'react-native';
+
+import { App } from '@/App';
+import type { Services } from '@/services/services';
+
+import { registerLaunchOptionMenu } from './devMenu';
+import { createDevServices } from './devServices';
+import { type LaunchOptions, parseLaunchUrl } from './launchOptions';
+
+/** Starts App with the launch URL's options, and restarts it after each dev menu selection. */
+export function DevApp(): ReactNode {
+  const [launch, setLaunch] = useState<{ key: number; services: Services } | null>(null);
+
+  useEffect(() => {
+    let options: LaunchOptions = {};
+
+    function launchApp(changedOptions: LaunchOptions): void {
+      options = { ...options, ...changedOptions };
+      setLaunch({ key: Date.now(), services: createDevServices(options) });
+    }
+
+    void Linking.getInitialURL().then(parseLaunchUrl).then(launchApp);
+    if (Platform.OS !== 'web') void registerLaunchOptionMenu(launchApp);
+  }, []);
+
+  return launch && <App key={launch.key} services={launch.services} />;
+}

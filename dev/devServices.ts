@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@/services/services';
+
+import { createFakeBilling } from './billing.fake';
+import type { LaunchOptions } from './launchOptions';
+
+export function createDevServices(options: LaunchOptions): Services {
+  return {
+    billing: createFakeBilling({
+      userType: options.userType,
+      mode: options.billingMode,
+      storage: AsyncStorage,
+    }),
+  };
+}

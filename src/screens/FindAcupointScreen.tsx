@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/common/Screen';
+import { ScreenTitle } from '@/components/common/ScreenTitle';
+
+export function FindAcupointScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenTitle title="FindAcupoint" />
+    </Screen>
+  );
+}
