@@ -3,11 +3,21 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@(assets|dev|modules|test)/(.*)$': '<rootDir>/$1/$2',
+      // Metro uses these sources, in which Babel recognizes the gesture callbacks as worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')] };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // With a cold cache, the first render in a file includes Babel's transform of React Native.
+  testTimeout: 120_000,
+};

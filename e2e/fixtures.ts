@@ -1,0 +1,67 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { resolveLocale } from '@/domain/locale';
+import { createTranslator, type Translate } from '@/i18n/translator';
+import type { LaunchOptions } from '@dev/launchOptions';
+
+import { DEVICES } from './devices';
+
+const TRANSITION_DURATION_MS = 500;
+
+export interface AppDriver {
+  /** Translates into the language of the running project. */
+  t: Translate;
+  /** Launches a fresh install and accepts the disclaimer. */
+  launchApp: (options?: LaunchOptions) => Promise<void>;
+  /** Presses the topmost control whose accessible name contains `name`. */
+  pressButton: (name: string | RegExp) => Promise<void>;
+  openTab: (tab: 'Routines' | 'Acupoints' | 'Favorites' | 'Profile') => Promise<void>;
+  /** Writes screenshots/<language>-<width>/<name>.png. */
+  captureScreen: (name: string) => Promise<void>;
+}
+
+async function emulateSafeArea(page: Page) {
+  const device = Object.values(DEVICES).find(
+    ({ viewport }) => viewport.width === page.viewportSize()?.width,
+  );
+  const client = await page.context().newCDPSession(page);
+  await client.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: device?.safeAreaInsets ?? {},
+  });
+}
+
+/** A test that uses `app` fails on any console error or uncaught exception. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: async ({ page, locale, viewport }, runTest) => {
+    const language = resolveLocale(locale ?? 'en');
+    const { t } = createTranslator(language);
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errorMessages.push(message.text());
+    });
+    await emulateSafeArea(page);
+
+    const pressButton = (name: string | RegExp) =>
+      page.getByRole('button', { name }).last().click();
+
+    await runTest({
+      t,
+      pressButton,
+      launchApp: async (options = {}) => {
+        const parameters = Object.entries(options).map(([name, value]) => [name, String(value)]);
+        await page.goto(`/?${new URLSearchParams(parameters).toString()}`);
+        await pressButton(t('common.welcome.accept'));
+      },
+      openTab: (tab) => page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click(),
+      captureScreen: async (name) => {
+        await page.waitForTimeout(TRANSITION_DURATION_MS);
+        await page.screenshot({
+          path: `screenshots/${language}-${String(viewport?.width)}/${name}.png`,
+        });
+      },
+    });
+
+    expect(errorMessages).toEqual([]);
+  },
+});

@@ -1,0 +1,41 @@
+import { renderAsync } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
+
+import { App } from '@/App';
+import type { SessionLog } from '@/domain/sessionLog';
+import type { Services } from '@/services/services';
+import { writeSessionLogs } from '@/storage/sessionLogs';
+import { type Settings, storedSettings } from '@/storage/settings';
+import { createFakeBilling } from '@dev/billing.fake';
+import type { LaunchOptions } from '@dev/launchOptions';
+
+import { installFakeAppState } from './appState';
+import { advanceTime } from './interactions';
+
+interface RenderAppOptions extends Omit<LaunchOptions, 'logCount'> {
+  deviceLanguage?: string;
+  /** Merged into storage. The disclaimer is accepted unless this says otherwise. */
+  settings?: Partial<Settings>;
+  logs?: SessionLog[];
+  /** Replaces default fakes. */
+  services?: Partial<Services>;
+}
+
+/** Renders the whole app on fake timers and returns its default fakes. Storage is kept. */
+export async function renderApp(options: RenderAppOptions = {}) {
+  const { deviceLanguage = 'en-US', settings, logs = [] } = options;
+  jest.useFakeTimers({ now: Date.now() });
+  installFakeAppState();
+  (useLocales as jest.Mock).mockReturnValue([{ languageTag: deviceLanguage }]);
+  await storedSettings.update((stored) => ({ ...stored, disclaimerAccepted: true, ...settings }));
+  await writeSessionLogs(logs);
+
+  const fakes = {
+    billing: createFakeBilling({ userType: options.userType, mode: options.billingMode }),
+  };
+  await renderAsync(<App services={{ ...fakes, ...options.services }} />);
+  // The first flush completes the storage reads, and the second the first screen's effects.
+  await advanceTime(0);
+  await advanceTime(0);
+  return fakes;
+}
