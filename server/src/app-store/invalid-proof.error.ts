@@ -1,0 +1,4 @@
+/** A proof that is malformed, forged or issued for another app. */
+export class InvalidProofError extends Error {
+  override readonly name = 'InvalidProofError';
+}
