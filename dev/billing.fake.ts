@@ -29,7 +29,7 @@ const PRODUCTS: Product[] = [
   { id: PRODUCT_IDS.monthly, plan: 'monthly', price: '$4.99' },
   { id: PRODUCT_IDS.yearly, plan: 'yearly', price: '$29.99' },
 ];
-const PERIOD_DAYS = { monthly: 30, yearly: 365 };
+const PERIOD_UNITS = { monthly: 'month', yearly: 'year' } as const;
 const RETAINED_ACCOUNT_PROOF: StoreProof = { type: 'play_subscription', value: 'dev-retained' };
 
 interface PurchaseStorage {
@@ -65,7 +65,7 @@ export function createPurchaseRecord(
   if (source === 'lifetime') {
     return { source, expiresAt: null, proof: { type: 'play_product', value } };
   }
-  const expiresAt = dayjs(purchasedAtMs).add(PERIOD_DAYS[source], 'day').toISOString();
+  const expiresAt = dayjs(purchasedAtMs).add(1, PERIOD_UNITS[source]).toISOString();
   return { source, expiresAt, proof: { type: 'play_subscription', value } };
 }
 
