@@ -4,19 +4,26 @@ import { getDistance, interpolatePoint, type Point } from './point';
 const SAMPLES_PER_SPAN = 6;
 const CURVE_SEGMENT_COUNT = 24;
 
-/** Evaluates one coordinate of the Catmull-Rom span from `start` to `end` at `t` in [0, 1]. */
-function evaluateCatmullRom(
-  before: number,
+/** Returns the tangent at `point`, scaled to `spanLength` so that a short span cannot overshoot. */
+function getTangent(previous: Point, point: Point, next: Point, spanLength: number): Point {
+  'worklet';
+  const scale =
+    spanLength === 0 ? 0 : spanLength / (getDistance(previous, point) + getDistance(point, next));
+  return { x: (next.x - previous.x) * scale, y: (next.y - previous.y) * scale };
+}
+
+/** Evaluates one coordinate of a cubic Hermite span at `t` in [0, 1]. */
+function evaluateHermite(
   start: number,
+  startSlope: number,
   end: number,
-  after: number,
+  endSlope: number,
   t: number,
 ): number {
   'worklet';
-  const linear = end - before;
-  const quadratic = 2 * before - 5 * start + 4 * end - after;
-  const cubic = 3 * (start - end) + after - before;
-  return start + 0.5 * t * (linear + t * (quadratic + t * cubic));
+  const quadratic = 3 * (end - start) - 2 * startSlope - endSlope;
+  const cubic = 2 * (start - end) + startSlope + endSlope;
+  return start + t * (startSlope + t * (quadratic + t * cubic));
 }
 
 function sampleSpline(controlPoints: readonly Point[]): Point[] {
@@ -25,13 +32,14 @@ function sampleSpline(controlPoints: readonly Point[]): Point[] {
   for (let index = 1; index < controlPoints.length; index++) {
     const start = getElement(controlPoints, index - 1);
     const end = getElement(controlPoints, index);
-    const before = controlPoints[index - 2] ?? start;
-    const after = controlPoints[index + 1] ?? end;
+    const spanLength = getDistance(start, end);
+    const startTangent = getTangent(controlPoints[index - 2] ?? start, start, end, spanLength);
+    const endTangent = getTangent(start, end, controlPoints[index + 1] ?? end, spanLength);
     for (let sampleIndex = 1; sampleIndex <= SAMPLES_PER_SPAN; sampleIndex++) {
       const t = sampleIndex / SAMPLES_PER_SPAN;
       samples.push({
-        x: evaluateCatmullRom(before.x, start.x, end.x, after.x, t),
-        y: evaluateCatmullRom(before.y, start.y, end.y, after.y, t),
+        x: evaluateHermite(start.x, startTangent.x, end.x, endTangent.x, t),
+        y: evaluateHermite(start.y, startTangent.y, end.y, endTangent.y, t),
       });
     }
   }
