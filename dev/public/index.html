@@ -22,6 +22,10 @@
         display: flex;
       }
     </style>
+    <script>
+      // The document language selects the system font for Chinese and Japanese glyphs.
+      document.documentElement.lang = navigator.language;
+    </script>
   </head>
   <body>
     <div id="root"></div>
