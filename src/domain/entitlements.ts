@@ -25,7 +25,7 @@ export const entitlementCacheSchema = v.object({
 
 export type EntitlementCache = v.InferOutput<typeof entitlementCacheSchema>;
 export type SubscriptionRecord = StoreRecord & { source: Plan };
-export type Benefit = 'guided' | 'fullMap' | 'unlimitedFavorites';
+type Benefit = 'guided' | 'fullMap' | 'unlimitedFavorites';
 
 export interface Entitlements extends Readonly<Record<Benefit, boolean>> {
   /** The source of the first of `activeRecords`. */
@@ -73,7 +73,7 @@ function getCacheDeadlineMs(cache: EntitlementCache): number {
   return dayjs(cache.checkedAt).add(CACHE_LIFETIME_HOURS, 'hour').valueOf();
 }
 
-export function isCacheValid(cache: EntitlementCache, nowMs: number): boolean {
+function isCacheValid(cache: EntitlementCache, nowMs: number): boolean {
   // The lower bound keeps a clock that was set back from extending the cache.
   const earliestMs = dayjs(cache.checkedAt).subtract(MAX_CLOCK_SKEW_HOURS, 'hour').valueOf();
   return nowMs >= earliestMs && nowMs <= getCacheDeadlineMs(cache);

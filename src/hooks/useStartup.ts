@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { FONT_ASSETS } from '@/config/typography';
 import type { Locale } from '@/domain/locale';
 
+import { entitlementsQuery } from './useEntitlements';
 import { favoritesQuery } from './useFavorites';
 import { sessionLogsQuery } from './useSessionLogs';
 import { settingsQuery } from './useSettings';
@@ -21,7 +22,9 @@ interface Startup {
 /** Loads fonts and stored data behind the splash screen, so that no later hook suspends. */
 export function useStartup(): Startup {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const results = useQueries({ queries: [settingsQuery, sessionLogsQuery, favoritesQuery] });
+  const results = useQueries({
+    queries: [settingsQuery, sessionLogsQuery, favoritesQuery, entitlementsQuery],
+  });
   const [settings] = results;
   const isSettled =
     (areFontsLoaded || fontError !== null) && results.every((result) => result.isFetched);

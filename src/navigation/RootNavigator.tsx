@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { colors } from '@/config/theme';
+import { useEntitlementSync } from '@/hooks/useEntitlementSync';
 import { useSettings } from '@/hooks/useSettings';
 import { AcupointDetailScreen } from '@/screens/AcupointDetailScreen';
 import { BackupScreen } from '@/screens/BackupScreen';
@@ -32,6 +33,7 @@ const NAVIGATION_THEME: Theme = {
 
 export function RootNavigator(): ReactNode {
   const { disclaimerAccepted } = useSettings();
+  useEntitlementSync();
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
