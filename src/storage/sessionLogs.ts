@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { type SessionLog, sessionLogSchema, sortLogsNewestFirst } from '@/domain/sessionLog';
 
-import { parseEntry, writeEntries } from './storageEntry';
+import { parseEntry, readPairs, writeEntries } from './storageEntry';
 import { createTaskQueue } from './taskQueue';
 
 // One key per log: a damaged value costs one log, and no value nears Android's row size limit.
@@ -14,7 +14,7 @@ const enqueueTask = createTaskQueue();
 export function readSessionLogs(): Promise<SessionLog[]> {
   return enqueueTask(async () => {
     const keys = await AsyncStorage.getAllKeys();
-    const pairs = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+    const pairs = await readPairs(keys.filter((key) => key.startsWith(KEY_PREFIX)));
     return sortLogsNewestFirst(
       pairs.flatMap(([, json]) => parseEntry(sessionLogSchema, json) ?? []),
     );

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 const FORMAT_VERSION = 1;
 const UNREADABLE_KEY_PREFIX = 'unreadable:';
+const READ_BATCH_SIZE = 250;
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -23,6 +24,16 @@ export function parseEntry<Value>(
   return result.success ? result.output : undefined;
 }
 
+/** Reads `keys` in sequential batches, because multiGet deduplicates its keys in quadratic time. */
+export async function readPairs(keys: readonly string[]): Promise<[string, string | null][]> {
+  const pairs: [string, string | null][] = [];
+  for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
+    const batchKeys = keys.slice(startIndex, startIndex + READ_BATCH_SIZE);
+    pairs.push(...(await AsyncStorage.multiGet(batchKeys)));
+  }
+  return pairs;
+}
+
 /** Writes `entries` in one batch, after a copy of each unreadable value that they replace. */
 export async function writeEntries<Value>(
   schema: EntrySchema<Value>,
@@ -30,7 +41,7 @@ export async function writeEntries<Value>(
 ): Promise<void> {
   if (entries.length === 0) return;
 
-  const previousPairs = await AsyncStorage.multiGet(entries.map(({ key }) => key));
+  const previousPairs = await readPairs(entries.map(({ key }) => key));
   for (const [key, json] of previousPairs) {
     if (json !== null && parseEntry(schema, json) === undefined) {
       await AsyncStorage.setItem(`${UNREADABLE_KEY_PREFIX}${key}:${Date.now()}`, json);
