@@ -48,10 +48,15 @@ export const sessionLogSchema = v.object({
 
 export type SessionLog = v.InferOutput<typeof sessionLogSchema>;
 
+/** Returns `endedAt` as YYYY-MM-DDTHH:mm in the time zone where the session ended. */
+export function getLogDateTime(log: SessionLog): string {
+  const localTimeMs = Date.parse(log.endedAt) + log.utcOffsetMinutes * 60_000;
+  return new Date(localTimeMs).toISOString().slice(0, 16);
+}
+
 /** Returns the date (YYYY-MM-DD) on which the session ended, in the time zone where it ended. */
 export function getLogDate(log: SessionLog): string {
-  const localTimeMs = Date.parse(log.endedAt) + log.utcOffsetMinutes * 60_000;
-  return new Date(localTimeMs).toISOString().slice(0, 10);
+  return getLogDateTime(log).slice(0, 10);
 }
 
 /** Returns a copy of `logs` in descending order of `endedAt`. */
