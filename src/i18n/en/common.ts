@@ -16,7 +16,14 @@ export const common = {
     Favorites: 'Favorites',
     Profile: 'Profile',
   },
-  dateFormats: { monthDay: 'MMM D', date: 'MMM D, YYYY', month: 'MMMM YYYY', time: 'h:mm A' },
+  dateFormats: {
+    monthDay: 'MMM D',
+    date: 'MMM D, YYYY',
+    fullDate: 'dddd, MMMM D, YYYY',
+    weekday: 'dd',
+    month: 'MMMM YYYY',
+    time: 'h:mm A',
+  },
   welcome: {
     tagline: 'Facial massage, drawn on your own face.',
     disclaimerTitle: 'Self-care, not medical advice',

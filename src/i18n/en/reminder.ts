@@ -1,1 +1,19 @@
-export const reminder = {};
+export const reminder = {
+  title: 'Daily reminder',
+  toggle: 'Remind me every day',
+  explanation:
+    'One gentle nudge a day. Rest days are part of the practice, so skip it whenever you like.',
+  status: { off: 'Off', blocked: 'Not allowed' },
+  time: 'Time',
+  presets: { morning: 'Morning', midday: 'Midday', evening: 'Evening', bedtime: 'Before bed' },
+  customTime: 'Another time',
+  blocked: {
+    title: 'Notifications are off',
+    message: 'Allow notifications for Jadeline in Settings, and your reminder will start.',
+  },
+  updateFailed: 'Couldn’t update your daily reminder.',
+  notification: {
+    title: 'A few minutes for your face',
+    body: 'Pick a routine and let your face unwind.',
+  },
+};

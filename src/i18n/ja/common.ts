@@ -13,7 +13,14 @@ export const common: Translations['common'] = {
   save: '保存',
   saveFailed: '保存できませんでした。端末の空き容量を増やして、もう一度お試しください。',
   tabs: { Routines: 'コース', Acupoints: 'ツボ', Favorites: 'お気に入り', Profile: 'マイページ' },
-  dateFormats: { monthDay: 'M月D日', date: 'YYYY年M月D日', month: 'YYYY年M月', time: 'H:mm' },
+  dateFormats: {
+    monthDay: 'M月D日',
+    date: 'YYYY年M月D日',
+    fullDate: 'YYYY年M月D日 dddd',
+    weekday: 'dd',
+    month: 'YYYY年M月',
+    time: 'H:mm',
+  },
   welcome: {
     tagline: '手の動きが、自分の顔の上に見える。',
     disclaimerTitle: '医療の助言ではありません',

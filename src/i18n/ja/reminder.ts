@@ -1,3 +1,20 @@
 import type { Translations } from '@/i18n/translations';
 
-export const reminder: Translations['reminder'] = {};
+export const reminder: Translations['reminder'] = {
+  title: 'リマインダー',
+  toggle: '毎日お知らせする',
+  explanation: 'お知らせは1日1回だけ。休むこともケアのうちなので、無理のないペースでどうぞ。',
+  status: { off: 'オフ', blocked: '未許可' },
+  time: '時刻',
+  presets: { morning: '朝', midday: '昼', evening: '夕方', bedtime: '寝る前' },
+  customTime: 'ほかの時刻',
+  blocked: {
+    title: '通知がオフです',
+    message: '端末の設定でJadelineの通知を許可すると、リマインダーが届くようになります。',
+  },
+  updateFailed: 'リマインダーを更新できませんでした。',
+  notification: {
+    title: 'フェイスケアの時間です',
+    body: 'コースを選んで、ほっとひと息つきませんか。',
+  },
+};

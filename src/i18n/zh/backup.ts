@@ -1,3 +1,52 @@
 import type { Translations } from '@/i18n/translations';
 
-export const backup: Translations['backup'] = {};
+export const backup: Translations['backup'] = {
+  title: '备份',
+  heading: '妥善保存你的记录',
+  introduction: '护理记录和收藏只保存在这部手机上。',
+  sessions: '护理记录',
+  favorites: '收藏',
+  favoriteCount: '%{count} 个收藏',
+  purchasesNote: '备份不包含已购项目。换手机后，请在“我的”页面使用“恢复购买”。',
+  export: {
+    title: '保存副本',
+    body: '拿到文件的人都能看到你的备注，请存放在私密的位置。',
+    emptyBody: '还没有可备份的内容。先完成一次护理，或收藏一个穴位吧。',
+    action: '导出备份',
+    failed: '未能导出备份。请确认手机还有存储空间，然后重试。',
+  },
+  import: {
+    title: '导入备份',
+    body: '导入前会先显示新增的内容，手机上已有的内容不会被覆盖。',
+    action: '选择文件',
+    confirm: '导入',
+    succeeded: '已添加 %{sessions}和 %{favorites}。',
+    failed: '导入未完成，数据没有丢失。请清理存储空间后重新导入，不会产生重复记录。',
+  },
+  preview: {
+    title: '确认导入内容',
+    nothingNewTitle: '没有可添加的内容',
+    exportedOn: '%{date}的备份',
+    newSessions: '新增记录',
+    newFavorites: '新增收藏',
+    existing: '手机上已有其中的 %{sessions}和 %{favorites}，将保持不变。',
+    overLimit: '收藏上限为 %{limit} 个，超出的 %{count} 个收藏不予导入。',
+    purchasesUnconfirmed: '暂时无法确认你的已购项目。如果你享有无限收藏，请联网后再次导入此文件。',
+  },
+  entries: { sessionLogs: '第 %{number} 条记录', favorites: '第 %{number} 个收藏' },
+  rejection: '%{cause}现有数据未作任何更改。',
+  errors: {
+    unreadable: '无法打开此文件。请先将它保存到手机，再重新选择。',
+    tooLarge: '此文件超过了 %{maxSizeMb} MB 的备份大小上限，请选择其他文件。',
+    empty: '此文件是空的，请重新导出备份。',
+    notBackup: '此文件不是 Jadeline 备份，请选择名称以“jadeline-backup”开头的文件。',
+    damaged: '此备份不完整或已损坏，请重新导出或复制。',
+    newerVersion: '此备份来自更新版本的 Jadeline，请更新应用后重试。',
+    duplicateId: '备份中的%{entry}与前面的内容重复，请重新导出备份。',
+    unknownScenario: '备份中的%{entry}属于当前版本没有的跟练，请更新应用后重试。',
+    unknownAcupoint: '备份中的%{entry}是当前版本没有的穴位，请更新应用后重试。',
+    invalidDate: '备份中%{entry}的日期无效，请重新导出备份。',
+    invalidNote: '备份中%{entry}的备注超过了 %{maxNoteLength} 字，请重新导出备份。',
+    invalidValue: '备份中%{entry}的“%{fieldName}”缺失或无效，请重新导出备份。',
+  },
+};

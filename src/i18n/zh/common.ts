@@ -13,7 +13,14 @@ export const common: Translations['common'] = {
   save: '保存',
   saveFailed: '未能保存到手机。请清理存储空间后重试。',
   tabs: { Routines: '跟练', Acupoints: '穴位', Favorites: '收藏', Profile: '我的' },
-  dateFormats: { monthDay: 'M月D日', date: 'YYYY年M月D日', month: 'YYYY年M月', time: 'HH:mm' },
+  dateFormats: {
+    monthDay: 'M月D日',
+    date: 'YYYY年M月D日',
+    fullDate: 'YYYY年M月D日 dddd',
+    weekday: 'dd',
+    month: 'YYYY年M月',
+    time: 'HH:mm',
+  },
   welcome: {
     tagline: '按摩路线，直接画在你的脸上。',
     disclaimerTitle: '日常护理参考，并非医疗建议',

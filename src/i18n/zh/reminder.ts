@@ -1,3 +1,20 @@
 import type { Translations } from '@/i18n/translations';
 
-export const reminder: Translations['reminder'] = {};
+export const reminder: Translations['reminder'] = {
+  title: '每日提醒',
+  toggle: '每天提醒我',
+  explanation: '每天只轻轻提醒一次。休息也是护理的一部分，想歇一天也没关系。',
+  status: { off: '已关闭', blocked: '未允许通知' },
+  time: '提醒时间',
+  presets: { morning: '早晨', midday: '午间', evening: '傍晚', bedtime: '睡前' },
+  customTime: '其他时间',
+  blocked: {
+    title: '通知未开启',
+    message: '请在系统设置中允许 Jadeline 发送通知，之后提醒会自动开始。',
+  },
+  updateFailed: '未能更新每日提醒。',
+  notification: {
+    title: '留几分钟给自己',
+    body: '选一组跟练，放松一下面部吧。',
+  },
+};
