@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services/services';
 
 import { createFakeBilling } from './billing.fake';
+import { createCameraServices } from './cameraServices';
 import type { LaunchOptions } from './launchOptions';
 
 export function createDevServices(options: LaunchOptions): Services {
@@ -12,5 +13,6 @@ export function createDevServices(options: LaunchOptions): Services {
       mode: options.billingMode,
       storage: AsyncStorage,
     }),
+    ...createCameraServices(options),
   };
 }

@@ -2,7 +2,7 @@ import { KEYPOINTS } from '@/face/faceTemplate';
 import type { FaceTracker, TrackingTarget } from '@/services/faceTracker';
 import { createKeypointFaceTracker, type Detection } from '@/services/keypointFaceTracker';
 
-import { getReplayPoints } from './headMovement';
+import { getReplayLandmarks } from './headMovement';
 
 const DROPOUT_INTERVAL_MS = 12_000;
 const DROPOUT_DURATION_MS = 4000;
@@ -13,7 +13,7 @@ interface FakeFaceTrackerOptions {
   frameIntervalMs?: number;
 }
 
-export interface FakeFaceTracker extends FaceTracker {
+interface FakeFaceTracker extends FaceTracker {
   setFaceVisible: (isVisible: boolean) => void;
   isRunning: () => boolean;
 }
@@ -35,7 +35,7 @@ export function createFakeFaceTracker({
     if (!currentTarget || !isFaceVisible || isDropout) return;
 
     const imageSize = currentTarget.viewSize;
-    const keypoints = getReplayPoints(KEYPOINTS, imageSize, timestampMs);
+    const keypoints = getReplayLandmarks(imageSize, timestampMs).slice(0, KEYPOINTS.length);
     for (const listener of detectionListeners) listener({ timestampMs, keypoints, imageSize });
   }
 

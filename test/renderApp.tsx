@@ -7,10 +7,15 @@ import type { Services } from '@/services/services';
 import { writeSessionLogs } from '@/storage/sessionLogs';
 import { type Settings, storedSettings } from '@/storage/settings';
 import { createFakeBilling } from '@dev/billing.fake';
+import { createFakeCamera } from '@dev/camera.fake';
+import { createFakeFaceTracker } from '@dev/faceTracker.fake';
 import type { LaunchOptions } from '@dev/launchOptions';
 
 import { installFakeAppState } from './appState';
 import { advanceTime } from './interactions';
+
+// A low frame rate keeps tests fast that advance minutes of session time.
+const TRACKER_FRAME_INTERVAL_MS = 500;
 
 interface RenderAppOptions extends Omit<LaunchOptions, 'logCount'> {
   deviceLanguage?: string;
@@ -32,6 +37,11 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   const fakes = {
     billing: createFakeBilling({ userType: options.userType, mode: options.billingMode }),
+    camera: createFakeCamera({ permission: options.cameraPermission }),
+    faceTracker: createFakeFaceTracker({
+      mode: options.trackerMode,
+      frameIntervalMs: TRACKER_FRAME_INTERVAL_MS,
+    }),
   };
   await renderAsync(<App services={{ ...fakes, ...options.services }} />);
   // The first flush completes the storage reads, and the second the first screen's effects.
