@@ -31,7 +31,7 @@ export type LegalDocumentId = 'disclaimer' | 'privacy' | 'terms';
 
 export type TabParamList = {
   Routines: undefined;
-  Acupoints: undefined;
+  Acupoints: { view: 'explore' | 'map' } | undefined;
   Favorites: undefined;
   Profile: undefined;
 };
