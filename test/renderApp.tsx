@@ -26,6 +26,17 @@ interface RenderAppOptions extends Omit<LaunchOptions, 'logCount'> {
   services?: Partial<Services>;
 }
 
+export function createFakeServices(options: LaunchOptions = {}) {
+  return {
+    billing: createFakeBilling({ userType: options.userType, mode: options.billingMode }),
+    camera: createFakeCamera({ permission: options.cameraPermission }),
+    faceTracker: createFakeFaceTracker({
+      mode: options.trackerMode,
+      frameIntervalMs: TRACKER_FRAME_INTERVAL_MS,
+    }),
+  };
+}
+
 /** Renders the whole app on fake timers and returns its default fakes. Storage is kept. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { deviceLanguage = 'en-US', settings, logs = [] } = options;
@@ -35,14 +46,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   await storedSettings.update((stored) => ({ ...stored, disclaimerAccepted: true, ...settings }));
   await writeSessionLogs(logs);
 
-  const fakes = {
-    billing: createFakeBilling({ userType: options.userType, mode: options.billingMode }),
-    camera: createFakeCamera({ permission: options.cameraPermission }),
-    faceTracker: createFakeFaceTracker({
-      mode: options.trackerMode,
-      frameIntervalMs: TRACKER_FRAME_INTERVAL_MS,
-    }),
-  };
+  const fakes = createFakeServices(options);
   await renderAsync(<App services={{ ...fakes, ...options.services }} />);
   // The first flush completes the storage reads, and the second the first screen's effects.
   await advanceTime(0);
