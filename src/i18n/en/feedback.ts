@@ -13,14 +13,10 @@ export const feedback = {
   note: {
     label: 'Note',
     placeholder: 'Add a note (optional)',
-    tooLong: {
-      one: '%{count} character over the limit',
-      other: '%{count} characters over the limit',
-    },
+    tooLong: 'Keep it to %{maxLength} characters.',
   },
   skip: 'Skip',
-  saveFailed:
-    'Couldn’t save to this phone. What you entered is still here. Free up some space and try again.',
+  leaveWithoutSaving: 'Leave without saving',
   discard: {
     title: 'Discard what you entered?',
     body: 'Your changes to the feeling and note haven’t been saved.',

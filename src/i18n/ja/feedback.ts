@@ -15,11 +15,10 @@ export const feedback: Translations['feedback'] = {
   note: {
     label: 'メモ',
     placeholder: 'メモを追加（任意）',
-    tooLong: '%{count}文字オーバーしています',
+    tooLong: '%{maxLength}文字以内にしてください。',
   },
   skip: 'スキップ',
-  saveFailed:
-    '端末に保存できませんでした。入力内容は残っています。空き容量を確保して、もう一度お試しください。',
+  leaveWithoutSaving: '保存せずに閉じる',
   discard: {
     title: '入力内容を破棄しますか？',
     body: '気分とメモの変更はまだ保存されていません。',

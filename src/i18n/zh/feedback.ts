@@ -6,9 +6,13 @@ export const feedback: Translations['feedback'] = {
   summary: { duration: '时长', steps: '步骤' },
   question: '感觉怎么样？',
   feelings: { 1: '不舒服', 2: '有点不舒服', 3: '一般', 4: '比较放松', 5: '非常放松' },
-  note: { label: '备注', placeholder: '写点备注（选填）', tooLong: '已超出 %{count} 个字' },
+  note: {
+    label: '备注',
+    placeholder: '写点备注（选填）',
+    tooLong: '请删减到 %{maxLength} 字以内。',
+  },
   skip: '跳过',
-  saveFailed: '未能保存到手机，你填写的内容还在。请清理一些存储空间后重试。',
+  leaveWithoutSaving: '不保存并离开',
   discard: {
     title: '放弃已填写的内容？',
     body: '你对感受和备注的修改尚未保存。',

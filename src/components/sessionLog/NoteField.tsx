@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { colors, radii, spacing } from '@/config/theme';
+import { typography } from '@/config/typography';
+import { useTranslation } from '@/context/LocaleProvider';
+import { MAX_NOTE_LENGTH } from '@/domain/sessionLog';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+/** Fixed, so that a long note scrolls inside the field and does not grow under the keyboard. */
+const INPUT_HEIGHT = 80;
+
+interface NoteFieldProps {
+  initialNote: string;
+  /** In code points. */
+  noteLength: number;
+  onChange: (note: string) => void;
+}
+
+export function NoteField({ initialNote, noteLength, onChange }: NoteFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const isTooLong = noteLength > MAX_NOTE_LENGTH;
+  const errorMessage = isTooLong
+    ? t('feedback.note.tooLong', { maxLength: MAX_NOTE_LENGTH })
+    : undefined;
+  useAnnouncement(errorMessage);
+
+  return (
+    <View style={[styles.field, isTooLong && styles.invalidField]}>
+      {/* No `value` and no `maxLength`: either can interrupt IME composition on iOS. */}
+      <TextInput
+        aria-label={t('feedback.note.label')}
+        defaultValue={initialNote}
+        onChangeText={onChange}
+        multiline
+        placeholder={t('feedback.note.placeholder')}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
+        style={styles.input}
+      />
+      <View style={styles.footer}>
+        <Text variant="caption" color="rose" style={styles.error}>
+          {errorMessage}
+        </Text>
+        <Text variant="caption" color={isTooLong ? 'rose' : 'textSecondary'}>
+          {`${noteLength} / ${MAX_NOTE_LENGTH}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.input,
+  },
+  invalidField: { borderColor: colors.rose },
+  input: {
+    ...typography.body,
+    height: INPUT_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.input,
+    color: colors.textPrimary,
+    textAlignVertical: 'top',
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  error: { flex: 1 },
+});
