@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Tone } from '@/config/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -17,24 +17,34 @@ const ICONS: Record<Tone, IconName> = {
 
 interface NoticeProps {
   tone: Tone;
+  title?: string;
   message: string;
 }
 
 /** An inline result or error, which screen readers announce when it appears. */
-export function Notice({ tone, message }: NoticeProps): ReactNode {
-  useAnnouncement(message);
+export function Notice({ tone, title, message }: NoticeProps): ReactNode {
+  useAnnouncement(title === undefined ? message : `${title}\n${message}`);
 
   return (
     <Card accessible role="alert" tone={tone} style={styles.notice}>
       <Icon name={ICONS[tone]} color={tone} />
-      <Text color="textPrimary" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.text}>
+        {title === undefined ? (
+          <Text color="textPrimary">{message}</Text>
+        ) : (
+          <>
+            <Text variant="rowTitle">{title}</Text>
+            <Text variant="caption" color="textBody">
+              {message}
+            </Text>
+          </>
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.input },
-  message: { flex: 1 },
+  text: { flex: 1 },
 });
