@@ -26,8 +26,8 @@ export type BillingMode = (typeof BILLING_MODES)[number];
 export const SLOW_BILLING_DELAY_MS = 10_000;
 
 const PRODUCTS: Product[] = [
-  { id: PRODUCT_IDS.monthly, plan: 'monthly', price: '$4.99' },
   { id: PRODUCT_IDS.yearly, plan: 'yearly', price: '$29.99' },
+  { id: PRODUCT_IDS.monthly, plan: 'monthly', price: '$4.99' },
 ];
 const PERIOD_UNITS = { monthly: 'month', yearly: 'year' } as const;
 const RETAINED_ACCOUNT_PROOF: StoreProof = { type: 'play_subscription', value: 'dev-retained' };

@@ -1,12 +1,25 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/common/Screen';
-import { ScreenTitle } from '@/components/common/ScreenTitle';
+import { PaywallConfirmation } from '@/components/subscription/PaywallConfirmation';
+import { PaywallOffer } from '@/components/subscription/PaywallOffer';
+import { PaywallSuccess } from '@/components/subscription/PaywallSuccess';
+import { isDestinationLocked } from '@/domain/destinationAccess';
+import { useEntitlements } from '@/hooks/useEntitlements';
+import { useStoreRequest } from '@/hooks/useStoreRequest';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function PaywallScreen(): ReactNode {
+export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactNode {
+  const { destination } = route.params;
+  const entitlements = useEntitlements();
+  const storeRequest = useStoreRequest();
+  const isLocked = destination
+    ? isDestinationLocked(destination, entitlements)
+    : !entitlements.guided;
+  const isForMap = destination !== undefined && destination.name !== 'Session';
+
+  if (!isLocked) return <PaywallSuccess outcome={storeRequest.outcome} destination={destination} />;
+  if (entitlements.needsConfirmation) return <PaywallConfirmation storeRequest={storeRequest} />;
   return (
-    <Screen>
-      <ScreenTitle title="Paywall" />
-    </Screen>
+    <PaywallOffer featuredBenefit={isForMap ? 'fullMap' : 'guided'} storeRequest={storeRequest} />
   );
 }

@@ -40,7 +40,7 @@ export const legal = {
       },
       localData: {
         title: 'What stays on your phone',
-        body: 'Your session history, feelings, notes, favorites, settings and a copy of your purchase status are stored on this phone. We cannot see them. Your phone’s own backup may include them, depending on its settings.',
+        body: 'Your session history, feelings, notes, favorites, settings and a copy of your purchase status are stored on this phone. We cannot see them. They are left out of your phone’s automatic cloud backup, so export a backup file before you change phones.',
       },
       purchases: {
         title: 'What our server receives',

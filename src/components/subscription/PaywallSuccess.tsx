@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { StatusMessage } from '@/components/common/StatusMessage';
+import { useTranslation } from '@/context/LocaleProvider';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOpenDestination } from '@/hooks/useOpenDestination';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import type { StoreOutcome } from '@/hooks/useStoreRequest';
+import type { GatedDestination } from '@/navigation/routes';
+
+import { PaywallLayout } from './PaywallLayout';
+
+interface PaywallSuccessProps {
+  outcome: StoreOutcome | null;
+  destination: GatedDestination | undefined;
+}
+
+export function PaywallSuccess({ outcome, destination }: PaywallSuccessProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { openDestination, isOpening } = useOpenDestination('replace');
+  // Access also arrives without a request, as when a pending purchase is approved.
+  const messageId = outcome === 'purchased' || outcome === 'restored' ? outcome : 'entitled';
+  const title = t(`subscription.outcomes.${messageId}.title`);
+  useAnnouncement(title);
+
+  return (
+    <PaywallLayout
+      actions={
+        destination ? (
+          <Button
+            label={t('common.continue')}
+            isLoading={isOpening}
+            onPress={() => openDestination(destination)}
+          />
+        ) : (
+          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+        )
+      }
+    >
+      <StatusMessage
+        icon="sparkles"
+        tone="amber"
+        title={title}
+        message={t(`subscription.outcomes.${messageId}.message`)}
+      />
+    </PaywallLayout>
+  );
+}
