@@ -1,1 +1,59 @@
-export const session = {};
+export const session = {
+  position: '%{phase} · %{stepNumber} of %{stepCount}',
+  shortPhases: { warmup: 'Warm-up', care: 'Facial care', acupressure: 'Acupressure' },
+  progress: 'Routine progress',
+  stepAnnouncement: 'Step %{stepNumber} of %{stepCount}: %{title}. %{instruction}',
+  getReady: 'Get ready',
+  switchSides: 'Switch sides',
+  rep: 'Rep %{repNumber} / %{repCount}',
+  pressActions: { press: 'Press', release: 'Release' },
+  controls: {
+    pause: 'Pause',
+    resume: 'Resume',
+    skip: 'Skip step',
+    previous: 'Previous step',
+    end: 'End session',
+    mute: 'Mute voice',
+    unmute: 'Unmute voice',
+  },
+  positioning: { title: 'Prop your phone at eye level', hint: 'Starts when your face is in view.' },
+  faceLost: {
+    title: 'Bring your face into the frame',
+    hint: 'Paused. Lower your hands or add light.',
+  },
+  paused: { title: 'Paused', hint: 'Tap here to resume.' },
+  toolSwitch: {
+    tool: {
+      title: 'Pick up your gua sha tool',
+      cue: 'Pick up your tool. Hold it almost flat and keep the pressure light. Tap Continue when you are ready.',
+      angle: 'Almost flat, about 15°.',
+      edge: 'Long edge; notch for jaw and brows.',
+      pressure: 'Light pressure, always on oil.',
+      handsInstead: 'Rosacea, blood thinners, bleeding disorder or past clots? Use your hands.',
+    },
+    hands: {
+      title: 'Put down your tool — use fingertips now',
+      cue: 'Put down your tool and wipe the oil off your fingertips. Tap Continue when you are ready.',
+      hint: 'Wipe the oil off your fingertips first.',
+    },
+  },
+  endConfirmation: {
+    title: 'End this session?',
+    completedSteps: {
+      one: 'The step you completed stays in your history.',
+      other: 'The %{count} steps you completed stay in your history.',
+    },
+    noCompletedStep: "You haven't completed a step yet, so nothing will be saved.",
+    confirm: 'End now',
+    cancel: 'Keep going',
+  },
+  cues: {
+    separator: '. ',
+    begin: 'Begin',
+    otherSide: 'Switch to the right side',
+    press: 'Press',
+    release: 'Release',
+    cameraFailed: 'Paused. The camera has stopped.',
+    finished: 'Session complete. Take a slow breath.',
+  },
+};
