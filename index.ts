@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { createExpoCamera } from '@/services/expoCamera';
+import { createExpoSpeech } from '@/services/expoSpeech';
 import { createNativeFaceTracker } from '@/services/nativeFaceTracker';
 import type { Services } from '@/services/services';
 import { createStoreBilling } from '@/services/storeBilling';
@@ -14,6 +15,7 @@ const services: Services = {
   billing: createStoreBilling(storeBillingModule),
   camera: createExpoCamera(),
   faceTracker: createNativeFaceTracker(faceTrackerModule, Platform.OS),
+  speech: createExpoSpeech(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createExpoSpeech } from '@/services/expoSpeech';
 import type { Services } from '@/services/services';
 
 import { createFakeBilling } from './billing.fake';
@@ -14,5 +15,6 @@ export function createDevServices(options: LaunchOptions): Services {
       storage: AsyncStorage,
     }),
     ...createCameraServices(options),
+    speech: createExpoSpeech(),
   };
 }

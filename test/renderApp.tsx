@@ -10,6 +10,7 @@ import { createFakeBilling } from '@dev/billing.fake';
 import { createFakeCamera } from '@dev/camera.fake';
 import { createFakeFaceTracker } from '@dev/faceTracker.fake';
 import type { LaunchOptions } from '@dev/launchOptions';
+import { createFakeSpeech } from '@dev/speech.fake';
 
 import { installFakeAppState } from './appState';
 import { advanceTime } from './interactions';
@@ -34,6 +35,7 @@ export function createFakeServices(options: LaunchOptions = {}) {
       mode: options.trackerMode,
       frameIntervalMs: TRACKER_FRAME_INTERVAL_MS,
     }),
+    speech: createFakeSpeech(),
   };
 }
 
