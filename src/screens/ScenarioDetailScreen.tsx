@@ -1,12 +1,57 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/common/Button';
+import { NavigationBar } from '@/components/common/NavigationBar';
 import { Screen } from '@/components/common/Screen';
-import { ScreenTitle } from '@/components/common/ScreenTitle';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { METHOD_ICONS } from '@/components/routines/methodIcons';
+import { PreparationSection } from '@/components/routines/PreparationSection';
+import { ScenarioHero } from '@/components/routines/ScenarioHero';
+import { StepList } from '@/components/routines/StepList';
+import { ToolGuideSection } from '@/components/routines/ToolGuideSection';
+import { METHODS } from '@/content/methods';
+import { getPreparation } from '@/content/preparation';
+import { getRoutineSteps } from '@/content/routines';
+import { getScenario } from '@/content/scenarios';
+import { useTranslation } from '@/context/LocaleProvider';
+import { useSessionStart } from '@/hooks/useSessionStart';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function ScenarioDetailScreen(): ReactNode {
+export function ScenarioDetailScreen({ route }: RootScreenProps<'ScenarioDetail'>): ReactNode {
+  const { scenarioId } = route.params;
+  const { t } = useTranslation();
+  const { method } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const { icon, accessibilityHint, isStarting, startSession } = useSessionStart(scenarioId, method);
+  const steps = getRoutineSteps(scenarioId, method);
+
   return (
-    <Screen>
-      <ScreenTitle title="ScenarioDetail" />
+    <Screen
+      header={<NavigationBar isFloating />}
+      footer={
+        <Button
+          label={t('routines.start')}
+          icon={icon}
+          accessibilityHint={accessibilityHint}
+          isLoading={isStarting}
+          onPress={startSession}
+        />
+      }
+    >
+      <ScenarioHero scenario={getScenario(scenarioId)} steps={steps} />
+      <SegmentedControl
+        options={METHODS.map((value) => ({
+          value,
+          label: t(`routines.methods.${value}`),
+          icon: METHOD_ICONS[value],
+        }))}
+        selectedValue={method}
+        onSelect={(value) => updateSettings({ method: value })}
+      />
+      <PreparationSection items={getPreparation(scenarioId, method)} />
+      {method === 'tool' && <ToolGuideSection />}
+      <StepList steps={steps} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 export const routines = {
-  title: 'Routines',
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   lastSession: {
     title: 'Last session: %{date}',
@@ -52,8 +51,10 @@ export const routines = {
   stepCount: { one: '%{count} step', other: '%{count} steps' },
   repCount: { one: '%{count} rep', other: '%{count} reps' },
   tempo: '%{seconds} seconds per rep',
+  pressTempo: 'Press for %{pressSeconds} seconds, release for %{releaseSeconds}',
   aboutAcupoint: 'About this acupoint',
   start: 'Start guided session',
+  lockedHint: 'Guided sessions need a subscription.',
   preparation: {
     title: 'Preparation',
     items: {
@@ -73,8 +74,9 @@ export const routines = {
     notch: { title: 'Notch', body: 'Jawline and brows.' },
     pressure: {
       title: 'Light pressure, always on oil',
-      body: 'Glide one way and take the tool off the skin to return. Never use it on the lips or directly under the eyes.',
+      body: 'Glide one way and take the tool off the skin to return.',
     },
+    excludedAreas: 'Never use it on the lips or directly under the eyes.',
     handsInstead:
       'Use your hands instead if you have rosacea. If you take blood thinners or have a bleeding disorder or a history of clots, skip the tool and ask a clinician first.',
   },

@@ -1,44 +1,42 @@
 export const safety = {
   title: 'Safety advice',
-  summary: 'Who should wait, and when to stop',
   introduction:
     'Facial massage should feel comfortable from start to finish. This is general self-care information, not medical advice.',
-  conditionsTitle: 'Before you start',
-  conditions: {
-    injections: {
-      title: 'Botulinum toxin or filler',
-      advice: 'Wait at least 2 weeks, and ask the person who gave the injection.',
-    },
-    bleeding: {
-      title: 'Blood thinners, a bleeding disorder or past clots',
-      advice: 'Don’t use a tool, and ask a clinician first.',
-    },
-    brokenSkin: {
-      title: 'Broken skin, infection, rash, eczema or a burn',
-      advice: 'Wait until your skin has healed.',
-    },
-    acne: { title: 'Active acne', advice: 'Skip that area.' },
-    rosacea: {
-      title: 'Rosacea',
-      advice: 'Don’t use a tool. During a flare, don’t massage at all.',
-    },
-    pregnancy: { title: 'Pregnancy', advice: 'Ask a clinician first.' },
-    procedures: {
-      title: 'Surgery, threads, laser, a peel or an unexplained lump',
-      advice: 'Ask the clinician in charge of your care first.',
-    },
+  sections: {
+    beforeStart: 'Before you start',
+    everyTime: 'Every time',
+    warningSigns: 'Warning signs',
   },
-  rulesTitle: 'Every time',
-  rules: {
-    eyes: {
-      title: 'Around the eyes',
-      advice:
-        'Stay on the bone. Skip the area if you have an eye infection or glaucoma, or had eye surgery recently.',
-    },
-    neck: {
-      title: 'The neck',
-      advice: 'Never press on the front or side of your neck, where the carotid arteries run.',
-    },
+  injections: {
+    title: 'Botulinum toxin or filler',
+    advice: 'Wait at least 2 weeks, and ask the person who gave the injection.',
+  },
+  bleeding: {
+    title: 'Blood thinners, a bleeding disorder or past clots',
+    advice: 'Don’t use a tool, and ask a clinician first.',
+  },
+  brokenSkin: {
+    title: 'Broken skin, infection, rash, eczema or a burn',
+    advice: 'Wait until your skin has healed.',
+  },
+  acne: { title: 'Active acne', advice: 'Skip that area.' },
+  rosacea: {
+    title: 'Rosacea',
+    advice: 'Don’t use a tool. During a flare, don’t massage at all.',
+  },
+  pregnancy: { title: 'Pregnancy', advice: 'Ask a clinician first.' },
+  procedures: {
+    title: 'Surgery, threads, laser, a peel or an unexplained lump',
+    advice: 'Ask the clinician in charge of your care first.',
+  },
+  eyes: {
+    title: 'Around the eyes',
+    advice:
+      'Stay on the bone. Skip the area if you have an eye infection or glaucoma, or had eye surgery recently.',
+  },
+  neck: {
+    title: 'The neck',
+    advice: 'Never press on the front or side of your neck, where the carotid arteries run.',
   },
   stop: {
     title: 'When to stop',

@@ -1,7 +1,6 @@
 import type { Translations } from '@/i18n/translations';
 
 export const routines: Translations['routines'] = {
-  title: 'コース',
   greetings: { morning: 'おはようございます', afternoon: 'こんにちは', evening: 'こんばんは' },
   lastSession: {
     title: '前回のケア：%{date}',
@@ -51,8 +50,10 @@ export const routines: Translations['routines'] = {
   stepCount: '%{count}ステップ',
   repCount: '%{count}回',
   tempo: '1回%{seconds}秒',
+  pressTempo: '%{pressSeconds}秒押して、%{releaseSeconds}秒ゆるめる',
   aboutAcupoint: 'このツボについて',
   start: 'ガイドを開始',
+  lockedHint: 'ガイドの利用にはサブスクリプションが必要です。',
   preparation: {
     title: '準備するもの',
     items: {
@@ -72,8 +73,9 @@ export const routines: Translations['routines'] = {
     notch: { title: 'くぼみ', body: 'フェイスラインと眉に。' },
     pressure: {
       title: '必ずオイルをつけて、軽い力で',
-      body: '一方向にすべらせ、戻すときは肌から離します。くちびると目のすぐ下には使わないでください。',
+      body: '一方向にすべらせ、戻すときは肌から離します。',
     },
+    excludedAreas: 'くちびると目のすぐ下には使わないでください。',
     handsInstead:
       '酒さのある方は手でケアしてください。抗凝固薬を服用中の方、出血しやすい病気や血栓の既往がある方は、プレートを使わず、まず医師にご相談ください。',
   },

@@ -2,44 +2,41 @@ import type { Translations } from '@/i18n/translations';
 
 export const safety: Translations['safety'] = {
   title: '安全のために',
-  summary: '控えたほうがよい場合と、やめる目安',
   introduction:
     '顔のマッサージは、心地よいと感じる範囲で行いましょう。以下は一般的なセルフケアの情報で、医学的な助言ではありません。',
-  conditionsTitle: '始める前に',
-  conditions: {
-    injections: {
-      title: 'ボツリヌス注射・フィラー注入のあと',
-      advice: '2週間以上あけて、施術した医師に確認してください。',
-    },
-    bleeding: {
-      title: '抗凝固薬の服用、出血しやすい病気、血栓の既往',
-      advice: 'かっさプレートは使わず、まず医師に相談してください。',
-    },
-    brokenSkin: {
-      title: '傷、感染、発疹、湿疹、やけど',
-      advice: '肌が元に戻るまでお休みしてください。',
-    },
-    acne: { title: '炎症のあるニキビ', advice: 'その部分は避けてください。' },
-    rosacea: {
-      title: '酒さ',
-      advice:
-        'かっさプレートは使わないでください。症状が強いときは、手でのケアもお休みしましょう。',
-    },
-    pregnancy: { title: '妊娠中', advice: 'まず医師に相談してください。' },
-    procedures: {
-      title: '手術・糸の施術・レーザー・ピーリングのあと、原因不明のしこり',
-      advice: 'まず担当の医師に相談してください。',
-    },
+  sections: {
+    beforeStart: '始める前に',
+    everyTime: '毎回気をつけること',
+    warningSigns: 'こんなときは',
   },
-  rulesTitle: '毎回気をつけること',
-  rules: {
-    eyes: {
-      title: '目のまわり',
-      advice:
-        '骨の上だけに触れてください。目の感染症や緑内障のある方、目の手術を受けたばかりの方は避けてください。',
-    },
-    neck: { title: '首', advice: '首の前や横には頸動脈があります。決して押さないでください。' },
+  injections: {
+    title: 'ボツリヌス注射・フィラー注入のあと',
+    advice: '2週間以上あけて、施術した医師に確認してください。',
   },
+  bleeding: {
+    title: '抗凝固薬の服用、出血しやすい病気、血栓の既往',
+    advice: 'かっさプレートは使わず、まず医師に相談してください。',
+  },
+  brokenSkin: {
+    title: '傷、感染、発疹、湿疹、やけど',
+    advice: '肌が元に戻るまでお休みしてください。',
+  },
+  acne: { title: '炎症のあるニキビ', advice: 'その部分は避けてください。' },
+  rosacea: {
+    title: '酒さ',
+    advice: 'かっさプレートは使わないでください。症状が強いときは、手でのケアもお休みしましょう。',
+  },
+  pregnancy: { title: '妊娠中', advice: 'まず医師に相談してください。' },
+  procedures: {
+    title: '手術・糸の施術・レーザー・ピーリングのあと、原因不明のしこり',
+    advice: 'まず担当の医師に相談してください。',
+  },
+  eyes: {
+    title: '目のまわり',
+    advice:
+      '骨の上だけに触れてください。目の感染症や緑内障のある方、目の手術を受けたばかりの方は避けてください。',
+  },
+  neck: { title: '首', advice: '首の前や横には頸動脈があります。決して押さないでください。' },
   stop: {
     title: 'やめる目安',
     advice: '痛み、めまい、吐き気、しびれ、あざ、腫れ、長引く赤みがあれば中止してください。',

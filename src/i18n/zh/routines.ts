@@ -1,7 +1,6 @@
 import type { Translations } from '@/i18n/translations';
 
 export const routines: Translations['routines'] = {
-  title: '跟练',
   greetings: { morning: '早上好', afternoon: '下午好', evening: '晚上好' },
   lastSession: {
     title: '上次护理：%{date}',
@@ -36,8 +35,10 @@ export const routines: Translations['routines'] = {
   stepCount: '%{count} 个步骤',
   repCount: '%{count} 次',
   tempo: '每次 %{seconds} 秒',
+  pressTempo: '按 %{pressSeconds} 秒，松 %{releaseSeconds} 秒',
   aboutAcupoint: '了解这个穴位',
   start: '开始跟练',
+  lockedHint: '订阅后即可跟练。',
   preparation: {
     title: '准备事项',
     items: {
@@ -57,8 +58,9 @@ export const routines: Translations['routines'] = {
     notch: { title: '凹口', body: '用于下颌线和眉骨。' },
     pressure: {
       title: '力度要轻，务必先抹油',
-      body: '只朝一个方向刮，返回时让刮痧板离开皮肤。不要用于嘴唇和眼睛正下方。',
+      body: '只朝一个方向刮，返回时让刮痧板离开皮肤。',
     },
+    excludedAreas: '不要用于嘴唇和眼睛正下方。',
     handsInstead:
       '有玫瑰痤疮请改为徒手。正在服用抗凝药、有出血性疾病或血栓史，请勿使用刮痧板，并先咨询医生。',
   },

@@ -1,0 +1,76 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { Text } from '@/components/common/Text';
+import { spacing } from '@/config/theme';
+import { getScenario } from '@/content/scenarios';
+import { useTranslation } from '@/context/LocaleProvider';
+import { getLogDate } from '@/domain/sessionLog';
+import { useSessionLogs } from '@/hooks/useSessionLogs';
+
+import { RepeatButton } from './RepeatButton';
+
+interface BannerProps {
+  title: string;
+  subtitle: string;
+  action?: ReactNode;
+}
+
+function Banner({ title, subtitle, action }: BannerProps): ReactNode {
+  return (
+    <Card tone="accent" style={styles.banner}>
+      <IconTile icon="time-outline" />
+      <View style={styles.content}>
+        <View accessible style={styles.titles}>
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant="caption" color="textBody">
+            {subtitle}
+          </Text>
+        </View>
+        {action}
+      </View>
+    </Card>
+  );
+}
+
+export function LastSessionBanner(): ReactNode {
+  const { t, formatDate } = useTranslation();
+  const [lastLog] = useSessionLogs();
+
+  if (!lastLog) {
+    return (
+      <Banner
+        title={t('routines.lastSession.emptyTitle')}
+        subtitle={t('routines.lastSession.emptyHint')}
+      />
+    );
+  }
+
+  const { scenarioId, method } = lastLog;
+  const logDate = getLogDate(lastLog);
+  const dateFormat = dayjs().isSame(logDate, 'year') ? 'monthDay' : 'date';
+
+  return (
+    <Banner
+      title={t('routines.lastSession.title', { date: formatDate(logDate, dateFormat) })}
+      subtitle={`${t(getScenario(scenarioId).titleKey)} · ${t(`routines.methods.${method}`)}`}
+      action={<RepeatButton scenarioId={scenarioId} method={method} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  // The action moves to its own line when the titles would be narrower than flexBasis.
+  titles: { flexGrow: 1, flexBasis: 140 },
+});
