@@ -39,7 +39,7 @@ export function getCueKeys(state: SessionState): TranslationKey[] {
     case 'positioning':
       return ['session.positioning.title'];
     case 'faceLost':
-      return ['session.faceLost.title'];
+      return ['camera.faceLost.title'];
     default:
       return getStepCueKeys(state);
   }

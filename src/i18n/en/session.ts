@@ -17,10 +17,6 @@ export const session = {
     unmute: 'Unmute voice',
   },
   positioning: { title: 'Prop your phone at eye level', hint: 'Starts when your face is in view.' },
-  faceLost: {
-    title: 'Bring your face into the frame',
-    hint: 'Paused. Lower your hands or add light.',
-  },
   paused: { title: 'Paused', hint: 'Tap here to resume.' },
   toolSwitch: {
     tool: {

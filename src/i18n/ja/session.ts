@@ -19,7 +19,6 @@ export const session: Translations['session'] = {
     unmute: '音声をオンにする',
   },
   positioning: { title: 'スマホを目の高さに', hint: '立てかけて顔が映ると始まります。' },
-  faceLost: { title: '顔を枠内に合わせてください', hint: '停止中。手を下ろすか、明るい所へ。' },
   paused: { title: '一時停止中', hint: 'ここをタップして再開します。' },
   toolSwitch: {
     tool: {

@@ -19,7 +19,6 @@ export const session: Translations['session'] = {
     unmute: '开启语音',
   },
   positioning: { title: '把手机立在视线高度', hint: '面部入框后自动开始。' },
-  faceLost: { title: '请将面部移入框内', hint: '已暂停。请放下手或调亮光线。' },
   paused: { title: '已暂停', hint: '轻点这里继续。' },
   toolSwitch: {
     tool: {

@@ -1,0 +1,60 @@
+import dayjs from 'dayjs';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useTranslation } from '@/context/LocaleProvider';
+import { useShowToast } from '@/context/ToastContext';
+import type { SessionLog } from '@/domain/sessionLog';
+import { getCurrentStep, isSessionOver, type SessionState } from '@/domain/sessionState';
+
+import { useSaveSessionLog } from './useSessionLogs';
+
+type LogIdentity = Pick<SessionLog, 'id' | 'startedAt'>;
+
+/** `log` is null when no step was completed. */
+export type SessionOverListener = (log: SessionLog | null) => void;
+
+function createLogIdentity(): LogIdentity {
+  return { id: randomUUID(), startedAt: dayjs().toISOString() };
+}
+
+function createLog(identity: LogIdentity, state: SessionState): SessionLog {
+  const { scenarioId, method } = getCurrentStep(state);
+  const now = dayjs();
+  return {
+    ...identity,
+    scenarioId,
+    method,
+    endedAt: now.toISOString(),
+    utcOffsetMinutes: now.utcOffset(),
+    activeSeconds: Math.round(state.activeMs / 1000),
+    stepsCompleted: state.completedStepIndexes.size,
+    stepsTotal: state.steps.length,
+    completed: state.stage === 'finished',
+    feeling: null,
+    note: null,
+  };
+}
+
+/** Writes the log after each completed step and at the end, then calls `onSessionOver`. */
+export function useSessionRecorder(state: SessionState, onSessionOver: SessionOverListener): void {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { mutateAsync: saveLog } = useSaveSessionLog();
+  const [identity] = useState(createLogIdentity);
+  const isOver = isSessionOver(state);
+
+  const recordProgress = useEffectEvent(() => {
+    const log = state.completedStepIndexes.size > 0 ? createLog(identity, state) : null;
+    if (log) {
+      saveLog(log).catch(() => {
+        // Each write replaces the previous one, so only a failure of the last one loses data.
+        if (isOver) showToast({ message: t('common.saveFailed') });
+      });
+    }
+    if (isOver) onSessionOver(log);
+  });
+
+  // The reducer replaces completedStepIndexes at each completion, also that of a repeated step.
+  useEffect(() => recordProgress(), [state.completedStepIndexes, isOver]);
+}
