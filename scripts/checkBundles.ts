@@ -56,6 +56,7 @@ function checkSize(label: string, byteCount: number, maxByteCount: number): void
   );
 }
 
+// With source maps, as in a release build, the bytecode contains no debug information.
 execFileSync('expo', ['export', '--source-maps', '--output-dir', outputDirectory], {
   stdio: ['ignore', 'ignore', 'inherit'],
 });

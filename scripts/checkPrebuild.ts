@@ -90,6 +90,16 @@ function checkPrivacyManifest(appDirectory: string): void {
   assert.match(manifest, /<key>NSPrivacyTracking<\/key>\s*<false\/>/);
 }
 
+// checkBundles.ts measures bytecode without debug information, which requires this setting.
+function checkSourceMapSetting(appDirectory: string): void {
+  const project = readFileSync(`${appDirectory}.xcodeproj/project.pbxproj`, 'utf8');
+  assert.ok(project.includes('SOURCEMAP_FILE = '), 'Expected the build setting SOURCEMAP_FILE');
+}
+
+function checkStorageLimit(gradlePropertiesPath: string): void {
+  assert.deepEqual(readMatches(gradlePropertiesPath, /AsyncStorage_db_size_in_MB=(\d+)/g), ['100']);
+}
+
 function checkAutolinking(platform: 'apple' | 'android'): void {
   const output = execFileSync(
     'expo-modules-autolinking',
@@ -110,9 +120,11 @@ const iosAppDirectory = path.join(projectDirectory, 'ios/Jadeline');
 
 generateNativeProjects(projectDirectory);
 checkAndroidPermissions(path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'));
+checkStorageLimit(path.join(projectDirectory, 'android/gradle.properties'));
 checkIosPermissions(iosAppDirectory);
 checkCameraPrompts(iosAppDirectory);
 checkPrivacyManifest(iosAppDirectory);
+checkSourceMapSetting(iosAppDirectory);
 checkAutolinking('apple');
 checkAutolinking('android');
-console.log('Permissions, entitlements, camera prompts and autolinking are as expected');
+console.log('Permissions, entitlements, prompts, build settings and autolinking are as expected');
