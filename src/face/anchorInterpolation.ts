@@ -8,14 +8,16 @@ const MAX_INTERPOLATED_INTERVAL_MS = 200;
 // average. Extrapolating the target by that half removes the added lag.
 const EXTRAPOLATION_FRACTION = 0.5;
 
-export interface AnchorFrame {
+interface AnchorFrame {
   readonly anchors: OverlayAnchors;
   readonly timestampMs: number;
 }
 
-interface AnchorTransition {
-  readonly target: OverlayAnchors;
-  /** 0 when the overlay jumps to `target`. */
+/** The movement of the overlay from the arrival of `frame` until the next frame. */
+export interface AnchorTransition {
+  readonly frame: AnchorFrame;
+  readonly from: OverlayAnchors;
+  readonly to: OverlayAnchors;
   readonly durationMs: number;
 }
 
@@ -38,17 +40,26 @@ export function interpolateAnchors(
   };
 }
 
-/** Returns the movement that the overlay makes between `frame` and the frame after it. */
-export function getAnchorTransition(
+function getAnchorsAt(
+  { from, to, durationMs }: AnchorTransition,
+  elapsedMs: number,
+): OverlayAnchors {
+  return elapsedMs < durationMs ? interpolateAnchors(from, to, elapsedMs / durationMs) : to;
+}
+
+/** Continues from the position that `previous` has reached. Both must belong to the same path. */
+export function createAnchorTransition(
   frame: AnchorFrame,
-  previousFrame?: AnchorFrame,
+  previous?: AnchorTransition,
 ): AnchorTransition {
-  const intervalMs = previousFrame ? frame.timestampMs - previousFrame.timestampMs : 0;
-  if (!previousFrame || intervalMs > MAX_INTERPOLATED_INTERVAL_MS) {
-    return { target: frame.anchors, durationMs: 0 };
+  const intervalMs = frame.timestampMs - (previous?.frame.timestampMs ?? 0);
+  if (!previous || intervalMs > MAX_INTERPOLATED_INTERVAL_MS) {
+    return { frame, from: frame.anchors, to: frame.anchors, durationMs: 0 };
   }
   return {
-    target: interpolateAnchors(previousFrame.anchors, frame.anchors, 1 + EXTRAPOLATION_FRACTION),
+    frame,
+    from: getAnchorsAt(previous, intervalMs),
+    to: interpolateAnchors(previous.frame.anchors, frame.anchors, 1 + EXTRAPOLATION_FRACTION),
     durationMs: intervalMs,
   };
 }

@@ -5,7 +5,7 @@ import { subtractOffset, transformOffset } from './offset';
 import { interpolatePoint, type Point } from './point';
 
 /** Flat `[x0, y0, x1, y1, ...]` arrays by region name. */
-export type Regions = Readonly<Partial<Record<string, readonly number[]>>>;
+type Regions = Readonly<Partial<Record<string, readonly number[]>>>;
 
 // A larger roll indicates an image that is rotated relative to the preview.
 const MAX_ROLL_RADIANS = Math.PI / 3;

@@ -11,14 +11,21 @@ const OVAL_PATH =
   'M126 3C212 3 249 72 249 164C249 270 196 353 126 353C56 353 3 270 3 164C3 72 40 3 126 3Z';
 // The guide cannot scroll, so its text grows less than other text.
 const MAX_FONT_SCALE = 1.3;
+const DEFAULT_BOTTOM_INSET = 200;
 
 interface FaceGuideProps {
   title?: string;
   hint?: string;
+  /** The height of the screen's bottom panel, which the guide stays above. */
+  bottomInset?: number;
 }
 
 /** Shows where to hold the face, with the face-lost prompt by default. Ignores touches. */
-export function FaceGuide({ title, hint }: FaceGuideProps): ReactNode {
+export function FaceGuide({
+  title,
+  hint,
+  bottomInset = DEFAULT_BOTTOM_INSET,
+}: FaceGuideProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -52,7 +59,7 @@ export function FaceGuide({ title, hint }: FaceGuideProps): ReactNode {
           </Text>
         </View>
       </View>
-      <View style={styles.bottomSpace} />
+      <View style={[styles.bottomSpace, { minHeight: bottomInset }]} />
     </View>
   );
 }
@@ -62,7 +69,7 @@ const styles = StyleSheet.create({
   // The user's face stays visible through the scrim; the prompt's own backdrop gives its contrast.
   scrim: { backgroundColor: colors.backgroundEnd, opacity: 0.5 },
   topSpace: { height: '19%' },
-  bottomSpace: { height: '29%', minHeight: 200 },
+  bottomSpace: { height: '29%' },
   content: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
   oval: { flex: 1, alignSelf: 'stretch' },
   prompt: {

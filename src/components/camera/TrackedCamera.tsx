@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
@@ -36,7 +36,14 @@ export function TrackedCamera({
   const [hasFailed, setHasFailed] = useState(false);
   const isFocused = useIsFocused();
   const isActive = useAppState() !== 'background' && isFocused;
-  const reportStatus = useEffectEvent(onStatusChange);
+  const lastStatusRef = useRef<TrackingStatus>(null);
+
+  function updateStatus(status: TrackingStatus): void {
+    if (status === lastStatusRef.current) return;
+    lastStatusRef.current = status;
+    onStatusChange(status);
+  }
+  const reportStatus = useEffectEvent(updateStatus);
 
   // Runs whenever LiveCamera mounts or unmounts.
   useEffect(() => {
@@ -57,7 +64,7 @@ export function TrackedCamera({
           path={path}
           repProgress={repProgress}
           viewSize={size ?? windowSize}
-          onStatusChange={onStatusChange}
+          onStatusChange={updateStatus}
           onError={() => setHasFailed(true)}
         />
       )}
