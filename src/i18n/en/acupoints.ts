@@ -1,5 +1,4 @@
 export const acupoints = {
-  title: 'Acupoints',
   views: { explore: 'Explore', map: 'Map' },
   explore: {
     searchLabel: 'Search acupoints',
@@ -7,11 +6,17 @@ export const acupoints = {
     clearSearch: 'Clear search',
     allAreas: 'All',
     resultCount: { one: '%{count} result', other: '%{count} results' },
-    noResultsTitle: 'No acupoints found',
-    noResultsHint: 'Try a name like Yingxiang, a code like LI20, or a place like temple.',
-    otherAreasHint: 'Nothing matches in this area, but there are matches elsewhere on the face.',
-    searchAllAreas: 'Search all areas',
-    showAll: 'Show all acupoints',
+  },
+  noResults: {
+    title: 'No acupoints found',
+    query: {
+      hint: 'Try a name like Yingxiang, a code like LI20, or a place like temple.',
+      reset: 'Show all acupoints',
+    },
+    area: {
+      hint: 'Nothing matches in this area, but there are matches elsewhere on the face.',
+      reset: 'Search all areas',
+    },
   },
   map: {
     diagramLabel: 'Face diagram with %{name} highlighted',
@@ -31,14 +36,13 @@ export const acupoints = {
       strokeWaypoint: '%{reps} strokes of %{tempoSec} seconds, %{totalSec} seconds in all.',
       referenceOnly: 'None. This point is not for pressing.',
     },
-    safety: 'Read the safety guide',
     routines: 'Routines with this point',
+    onStroke: 'A stroke passes over it',
     find: 'Find it on my face',
     findLockedHint: 'Live view of this point is part of the full map.',
   },
-  find: { done: 'Done' },
+  faceGuideHint: 'Hold the phone at eye level, in good light.',
   favorites: {
-    title: 'Favorites',
     add: 'Add %{name} to favorites',
     remove: 'Remove %{name} from favorites',
     swipeAction: 'Remove',
@@ -51,11 +55,12 @@ export const acupoints = {
     empty: 'Tap the heart on any acupoint to save it here.',
     explore: 'Explore acupoints',
     limitTitle: 'Free limit of %{limit} favorites reached',
-    limitBody:
-      "Subscriptions don't raise this limit; unlimited favorites came with Lifetime Plus, which is no longer sold.",
-    makeRoom: { one: 'Remove one to make room.', other: 'Remove %{count} to make room.' },
+    limitBody: {
+      one: "Remove one to make room. Subscriptions don't raise this limit; unlimited favorites came with Lifetime Plus, which is no longer sold.",
+      other:
+        "Remove %{count} to make room. Subscriptions don't raise this limit; unlimited favorites came with Lifetime Plus, which is no longer sold.",
+    },
     manage: 'Manage favorites',
-    notNow: 'Not now',
   },
   meridians: {
     bladder: 'Bladder meridian',

@@ -1,7 +1,6 @@
 import type { Translations } from '@/i18n/translations';
 
 export const acupoints: Translations['acupoints'] = {
-  title: 'ツボ',
   views: { explore: 'ツボ一覧', map: 'ツボマップ' },
   explore: {
     searchLabel: 'ツボを検索',
@@ -9,11 +8,17 @@ export const acupoints: Translations['acupoints'] = {
     clearSearch: '検索をクリア',
     allAreas: 'すべて',
     resultCount: '%{count}件',
-    noResultsTitle: 'ツボが見つかりません',
-    noResultsHint: '名前（げいこう）、コード（LI20）、部位（こめかみ）などで検索してみてください。',
-    otherAreasHint: 'この部位にはありませんが、ほかの部位に一致するツボがあります。',
-    searchAllAreas: 'すべての部位から探す',
-    showAll: 'すべてのツボを表示',
+  },
+  noResults: {
+    title: 'ツボが見つかりません',
+    query: {
+      hint: '名前（げいこう）、コード（LI20）、部位（こめかみ）などで検索してみてください。',
+      reset: 'すべてのツボを表示',
+    },
+    area: {
+      hint: 'この部位にはありませんが、ほかの部位に一致するツボがあります。',
+      reset: 'すべての部位から探す',
+    },
   },
   map: {
     diagramLabel: '%{name}を強調した顔の図',
@@ -33,14 +38,13 @@ export const acupoints: Translations['acupoints'] = {
       strokeWaypoint: '1回%{tempoSec}秒で%{reps}回なでます（合計%{totalSec}秒）。',
       referenceOnly: 'なし。このツボは押しません。',
     },
-    safety: '安全のための注意を読む',
     routines: 'このツボを使うコース',
+    onStroke: 'なでる動きで通ります',
     find: '自分の顔で探す',
-    findLockedHint: 'このツボのライブ表示は、ツボマップの全開放に含まれます。',
+    findLockedHint: 'このツボのライブ表示は、「ツボマップのすべて」に含まれます。',
   },
-  find: { done: '完了' },
+  faceGuideHint: '明るい場所で、スマホを目の高さに。',
   favorites: {
-    title: 'お気に入り',
     add: '%{name}をお気に入りに追加',
     remove: '%{name}をお気に入りから削除',
     swipeAction: '削除',
@@ -54,10 +58,8 @@ export const acupoints: Translations['acupoints'] = {
     explore: 'ツボを探す',
     limitTitle: '無料のお気に入り上限（%{limit}件）に達しました',
     limitBody:
-      'サブスクリプションに登録しても上限は増えません。無制限のお気に入りは、販売を終了した買い切りのPlusの特典です。',
-    makeRoom: '%{count}件削除すると追加できます。',
+      '%{count}件削除すると追加できます。サブスクリプションに登録しても上限は増えません。無制限のお気に入りは、販売を終了したPlus（買い切り）の特典です。',
     manage: 'お気に入りを整理',
-    notNow: 'あとで',
   },
   meridians: {
     bladder: '膀胱経',

@@ -1,7 +1,6 @@
 import type { Translations } from '@/i18n/translations';
 
 export const acupoints: Translations['acupoints'] = {
-  title: '穴位',
   views: { explore: '全部穴位', map: '穴位图' },
   explore: {
     searchLabel: '搜索穴位',
@@ -9,11 +8,11 @@ export const acupoints: Translations['acupoints'] = {
     clearSearch: '清除搜索内容',
     allAreas: '全部',
     resultCount: '%{count} 个结果',
-    noResultsTitle: '没有找到相关穴位',
-    noResultsHint: '可以试试名称（迎香）、代码（LI20）或部位（鼻翼）。',
-    otherAreasHint: '这个部位没有匹配的穴位，其他部位有。',
-    searchAllAreas: '搜索全部部位',
-    showAll: '查看全部穴位',
+  },
+  noResults: {
+    title: '没有找到相关穴位',
+    query: { hint: '可以试试名称（迎香）、代码（LI20）或部位（鼻翼）。', reset: '查看全部穴位' },
+    area: { hint: '这个部位没有匹配的穴位，其他部位有。', reset: '搜索全部部位' },
   },
   map: {
     diagramLabel: '面部示意图，已标出%{name}',
@@ -33,14 +32,13 @@ export const acupoints: Translations['acupoints'] = {
       strokeWaypoint: '轻抚 %{reps} 次，每次 %{tempoSec} 秒，共 %{totalSec} 秒。',
       referenceOnly: '无。这个穴位不作按压。',
     },
-    safety: '查看安全须知',
     routines: '用到这个穴位的跟练',
+    onStroke: '按摩路线经过此穴',
     find: '在我的脸上定位',
     findLockedHint: '解锁完整穴位图后，可实时定位这个穴位。',
   },
-  find: { done: '完成' },
+  faceGuideHint: '在明亮处，让手机与眼睛齐平。',
   favorites: {
-    title: '收藏',
     add: '收藏%{name}',
     remove: '取消收藏%{name}',
     swipeAction: '移除',
@@ -52,10 +50,9 @@ export const acupoints: Translations['acupoints'] = {
     empty: '轻点任意穴位的爱心，即可收藏到这里。',
     explore: '浏览穴位',
     limitTitle: '已达到 %{limit} 个免费收藏上限',
-    limitBody: '订阅不会提高这个上限。无限收藏是 Plus 永久版的权益，永久版现已停售。',
-    makeRoom: '移除 %{count} 个后即可继续收藏。',
+    limitBody:
+      '移除 %{count} 个后即可继续收藏。订阅不会提高这个上限。无限收藏是 Plus 永久版的权益，永久版现已停售。',
     manage: '管理收藏',
-    notNow: '暂不',
   },
   meridians: {
     bladder: '膀胱经',

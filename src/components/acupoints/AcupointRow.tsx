@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { FaceThumbnail } from '@/components/face/FaceThumbnail';
+import { spacing } from '@/config/theme';
+import type { Acupoint } from '@/content/acupoints';
+import { useTranslation } from '@/context/LocaleProvider';
+import type { ChangeFavorite } from '@/hooks/useFavoriteActions';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+import { AcupointName } from './AcupointName';
+import { FavoriteButton } from './FavoriteButton';
+
+interface AcupointRowProps {
+  acupoint: Acupoint;
+  onFavoriteChange: ChangeFavorite;
+}
+
+/** Memoized, because a list calls `renderItem` for every row on each keystroke. */
+export const AcupointRow = memo(function AcupointRow({
+  acupoint,
+  onFavoriteChange,
+}: AcupointRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const summary = t(acupoint.summaryKey);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`${t(acupoint.nameKey)}, ${acupoint.id}, ${summary}`}
+        onPress={() => navigation.navigate('AcupointDetail', { acupointId: acupoint.id })}
+        style={styles.link}
+      >
+        <FaceThumbnail path={acupoint.path} />
+        <View style={styles.text}>
+          <AcupointName acupoint={acupoint} variant="rowTitle" />
+          <Text variant="caption">{`${acupoint.id} · ${summary}`}</Text>
+        </View>
+      </Touchable>
+      <FavoriteButton acupoint={acupoint} preset="plain" onChange={onFavoriteChange} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: 0,
+    paddingRight: spacing.xs,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+  },
+  text: { flex: 1 },
+});

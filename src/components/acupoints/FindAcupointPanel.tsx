@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/common/Text';
+import { colors, radii, spacing } from '@/config/theme';
+import type { Acupoint } from '@/content/acupoints';
+import { useTranslation } from '@/context/LocaleProvider';
+
+/** Keeps the panel below the chin and the face guide; longer text scrolls. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.28;
+
+/** The location and cautions of a point, at the bottom of the camera view. */
+export function FindAcupointPanel({ acupoint }: { acupoint: Acupoint }): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScrollView
+      indicatorStyle="white"
+      persistentScrollbar
+      style={[styles.panel, { maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+      ]}
+    >
+      <Text variant="bodyLarge" color="textPrimary">
+        {t(acupoint.locationKey)}
+      </Text>
+      <Text variant="bodyLarge" color="amber">
+        {t(acupoint.cautionKey)}
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.lg },
+});
