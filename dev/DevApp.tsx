@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { registerLaunchOptionMenu } from './devMenu';
 import { createDevServices } from './devServices';
 import { type LaunchOptions, parseLaunchUrl } from './launchOptions';
+import { seedSessionLogs } from './sampleLogs';
 
 /** Starts App with the launch URL's options, and restarts it after each dev menu selection. */
 export function DevApp(): ReactNode {
@@ -15,13 +16,14 @@ export function DevApp(): ReactNode {
   useEffect(() => {
     let options: LaunchOptions = {};
 
-    function launchApp(changedOptions: LaunchOptions): void {
+    async function launchApp(changedOptions: LaunchOptions): Promise<void> {
       options = { ...options, ...changedOptions };
+      if (options.logCount) await seedSessionLogs(options.logCount);
       setLaunch({ key: Date.now(), services: createDevServices(options) });
     }
 
     void Linking.getInitialURL().then(parseLaunchUrl).then(launchApp);
-    if (Platform.OS !== 'web') void registerLaunchOptionMenu(launchApp);
+    if (Platform.OS !== 'web') void registerLaunchOptionMenu((option) => void launchApp(option));
   }, []);
 
   return launch && <App key={launch.key} services={launch.services} />;

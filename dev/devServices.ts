@@ -1,13 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
+import { createExpoBackupFiles } from '@/services/expoBackupFiles';
+import { createExpoReminders } from '@/services/expoReminders';
 import { createExpoSpeech } from '@/services/expoSpeech';
 import type { Services } from '@/services/services';
 
+import { createBrowserBackupFiles } from './browserBackupFiles';
+import { createFakeReminders } from './reminders.fake';
+import appConfig from '../app.json';
 import { createFakeBilling } from './billing.fake';
 import { createCameraServices } from './cameraServices';
 import type { LaunchOptions } from './launchOptions';
 
 export function createDevServices(options: LaunchOptions): Services {
+  const isBrowser = Platform.OS === 'web';
   return {
     billing: createFakeBilling({
       userType: options.userType,
@@ -16,5 +23,11 @@ export function createDevServices(options: LaunchOptions): Services {
     }),
     ...createCameraServices(options),
     speech: createExpoSpeech(),
+    reminders:
+      isBrowser || options.notificationPermission
+        ? createFakeReminders(options.notificationPermission)
+        : createExpoReminders(),
+    backupFiles: isBrowser ? createBrowserBackupFiles() : createExpoBackupFiles(),
+    appVersion: appConfig.expo.version,
   };
 }

@@ -8,6 +8,7 @@ export const LAUNCH_OPTION_VALUES = {
   billingMode: BILLING_MODES,
   trackerMode: ['replay', 'dropout', 'unsupported'],
   cameraPermission: ['undetermined', 'granted', 'denied'],
+  notificationPermission: ['undetermined', 'granted', 'denied'],
   logCount: ['30', '5000'],
 } as const;
 
@@ -17,6 +18,7 @@ const launchOptionsSchema = v.partial(
     billingMode: v.picklist(LAUNCH_OPTION_VALUES.billingMode),
     trackerMode: v.picklist(LAUNCH_OPTION_VALUES.trackerMode),
     cameraPermission: v.picklist(LAUNCH_OPTION_VALUES.cameraPermission),
+    notificationPermission: v.picklist(LAUNCH_OPTION_VALUES.notificationPermission),
     logCount: v.pipe(v.string(), v.digits(), v.transform(Number)),
   }),
 );

@@ -6,12 +6,15 @@ import type { SessionLog } from '@/domain/sessionLog';
 import type { Services } from '@/services/services';
 import { writeSessionLogs } from '@/storage/sessionLogs';
 import { type Settings, storedSettings } from '@/storage/settings';
+import { createFakeBackupFiles } from '@dev/backupFiles.fake';
 import { createFakeBilling } from '@dev/billing.fake';
 import { createFakeCamera } from '@dev/camera.fake';
 import { createFakeFaceTracker } from '@dev/faceTracker.fake';
 import type { LaunchOptions } from '@dev/launchOptions';
+import { createFakeReminders } from '@dev/reminders.fake';
 import { createFakeSpeech } from '@dev/speech.fake';
 
+import appConfig from '../app.json';
 import { installFakeAppState } from './appState';
 import { advanceTime } from './interactions';
 
@@ -36,6 +39,9 @@ export function createFakeServices(options: LaunchOptions = {}) {
       frameIntervalMs: TRACKER_FRAME_INTERVAL_MS,
     }),
     speech: createFakeSpeech(),
+    reminders: createFakeReminders(options.notificationPermission),
+    backupFiles: createFakeBackupFiles(),
+    appVersion: appConfig.expo.version,
   };
 }
 

@@ -7,7 +7,13 @@ export interface LogIndex {
   readonly logsByMonth: ReadonlyMap<string, readonly SessionLog[]>;
 }
 
-export interface MonthTotals {
+export interface CalendarDay {
+  readonly date: string;
+  readonly isToday: boolean;
+  readonly sessionCount: number;
+}
+
+interface MonthTotals {
   readonly sessionCount: number;
   readonly minuteCount: number;
 }
@@ -27,6 +33,10 @@ export function createLogIndex(logs: readonly SessionLog[]): LogIndex {
     appendToGroup(logsByMonth, getMonth(date), log);
   }
   return { logsByDate, logsByMonth };
+}
+
+export function getCalendarDay({ logsByDate }: LogIndex, date: string, today: string): CalendarDay {
+  return { date, isToday: date === today, sessionCount: logsByDate.get(date)?.length ?? 0 };
 }
 
 export function getMonthTotals({ logsByMonth }: LogIndex, month: string): MonthTotals {

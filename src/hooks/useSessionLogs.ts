@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { type SessionLog, upsertLog } from '@/domain/sessionLog';
+import { createLogIndex, type LogIndex } from '@/domain/statistics';
 import { deleteSessionLog, readSessionLogs, writeSessionLogs } from '@/storage/sessionLogs';
 
 export const sessionLogsQuery = queryOptions({
@@ -19,6 +20,10 @@ export const sessionLogsQuery = queryOptions({
 /** Returns every log, newest first. */
 export function useSessionLogs(): readonly SessionLog[] {
   return useSuspenseQuery(sessionLogsQuery).data;
+}
+
+export function useLogIndex(): LogIndex {
+  return useSuspenseQuery({ ...sessionLogsQuery, select: createLogIndex }).data;
 }
 
 export function useSaveSessionLog(): UseMutationResult<void, Error, SessionLog> {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { colors } from '@/config/theme';
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
+import { useReminderSync } from '@/hooks/useReminder';
 import { useSettings } from '@/hooks/useSettings';
 import { AcupointDetailScreen } from '@/screens/AcupointDetailScreen';
 import { BackupScreen } from '@/screens/BackupScreen';
@@ -34,6 +35,7 @@ const NAVIGATION_THEME: Theme = {
 export function RootNavigator(): ReactNode {
   const { disclaimerAccepted } = useSettings();
   useEntitlementSync();
+  useReminderSync();
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>

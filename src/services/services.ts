@@ -1,6 +1,8 @@
+import type { BackupFiles } from './backupFiles';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { FaceTracker } from './faceTracker';
+import type { Reminders } from './reminders';
 import type { Speech } from './speech';
 
 /** The device and network capabilities that an entry point passes to App. */
@@ -9,4 +11,8 @@ export interface Services {
   camera: Camera;
   faceTracker: FaceTracker;
   speech: Speech;
+  reminders: Reminders;
+  backupFiles: BackupFiles;
+  /** The `version` in app.json. */
+  appVersion: string;
 }

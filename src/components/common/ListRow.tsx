@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
+  /** The user's own text, truncated to two lines. */
+  excerpt?: string;
   /** The current value of a setting. */
   value?: string;
   icon?: IconName;
@@ -22,6 +24,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
+  excerpt,
   value,
   icon,
   leading,
@@ -37,6 +40,11 @@ export function ListRow({
         <View style={styles.titles}>
           <Text variant="rowTitle">{title}</Text>
           {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+          {excerpt !== undefined && (
+            <Text variant="caption" color="textBody" numberOfLines={2}>
+              {excerpt}
+            </Text>
+          )}
         </View>
         {value !== undefined && <Text>{value}</Text>}
       </View>

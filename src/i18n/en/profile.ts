@@ -1,8 +1,8 @@
 export const profile = {
   progress: {
     weekStreak: 'Week streak',
-    monthSessions: 'Sessions this month',
-    monthMinutes: 'Minutes this month',
+    monthSessions: 'This month',
+    monthMinutes: 'Minutes',
     noSession: 'No session',
     today: 'Today',
   },
@@ -17,11 +17,11 @@ export const profile = {
     emptyMessage:
       'Finish a guided session and it’s saved here. One a week keeps your streak going.',
     browseRoutines: 'Browse routines',
-    importBackup: 'Import a backup',
   },
   log: {
     title: 'Session',
-    clear: 'Clear feeling and note',
+    feedback: 'Feeling and note',
+    clear: 'Clear',
     delete: 'Delete session',
     deleteTitle: 'Delete this session?',
     deleteMessage: 'It will be removed from your history and progress. This can’t be undone.',

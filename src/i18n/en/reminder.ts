@@ -1,6 +1,7 @@
 export const reminder = {
   title: 'Daily reminder',
   toggle: 'Remind me every day',
+  heading: 'Make it a habit',
   explanation:
     'One gentle nudge a day. Rest days are part of the practice, so skip it whenever you like.',
   status: { off: 'Off', blocked: 'Not allowed' },

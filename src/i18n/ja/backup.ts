@@ -4,14 +4,13 @@ export const backup: Translations['backup'] = {
   title: 'バックアップ',
   heading: '大切な記録を手もとに',
   introduction: 'ケアの記録とお気に入りは、この端末の中だけに保存されています。',
-  sessions: 'ケアの記録',
-  favorites: 'お気に入り',
   favoriteCount: 'お気に入り%{count}件',
+  bothCounts: '%{sessions}と%{favorites}',
   purchasesNote:
     '購入内容はバックアップに含まれません。新しい端末では「購入を復元」をご利用ください。',
   export: {
     title: 'コピーを保存する',
-    body: 'ファイルにはメモも含まれます。ほかの人が開けない場所に保管してください。',
+    body: '%{entries}を1つのファイルにします。メモも含まれるため、保管場所にご注意ください。',
     emptyBody: '保存する内容がまだありません。まずはケアをするか、お気に入りを追加しましょう。',
     action: '書き出す',
     failed: '書き出せませんでした。端末の空き容量を確認して、もう一度お試しください。',
@@ -21,7 +20,8 @@ export const backup: Translations['backup'] = {
     body: '追加される内容を先に確認できます。端末のデータは上書きされません。',
     action: 'ファイルを選ぶ',
     confirm: '読み込む',
-    succeeded: '%{sessions}と%{favorites}を追加しました。',
+    succeeded: '読み込み完了',
+    added: '%{entries}を追加しました。',
     failed:
       '読み込みを完了できませんでした。データは失われていません。空き容量を増やして、もう一度お試しください。記録が重複することはありません。',
   },
@@ -31,7 +31,7 @@ export const backup: Translations['backup'] = {
     exportedOn: '%{date}のバックアップ',
     newSessions: '新しい記録',
     newFavorites: '新しいお気に入り',
-    existing: '端末にすでにある%{sessions}と%{favorites}は、そのまま残ります。',
+    existing: '端末にすでにある%{entries}は、そのまま残ります。',
     overLimit: 'お気に入りは%{limit}件までのため、%{count}件は読み込みの対象外です。',
     purchasesUnconfirmed:
       '購入内容を確認できませんでした。お気に入りが無制限の方は、オンラインでもう一度このファイルを読み込んでください。',

@@ -19,11 +19,11 @@ export const profile: Translations['profile'] = {
     emptyMessage:
       'ガイドでケアすると、ここに記録が残ります。週に1回続ければ、連続週数が伸びていきます。',
     browseRoutines: 'コースを見る',
-    importBackup: 'バックアップを読み込む',
   },
   log: {
     title: '記録の詳細',
-    clear: '感想とメモを消す',
+    feedback: '感想とメモ',
+    clear: 'クリア',
     delete: '記録を削除',
     deleteTitle: '記録を削除しますか？',
     deleteMessage: 'このケアは記録と集計から削除されます。元に戻すことはできません。',

@@ -3,6 +3,7 @@ import type { Translations } from '@/i18n/translations';
 export const reminder: Translations['reminder'] = {
   title: 'リマインダー',
   toggle: '毎日お知らせする',
+  heading: 'ケアを毎日の習慣に',
   explanation: 'お知らせは1日1回だけ。休むこともケアのうちなので、無理のないペースでどうぞ。',
   status: { off: 'オフ', blocked: '未許可' },
   time: '時刻',

@@ -18,11 +18,11 @@ export const profile: Translations['profile'] = {
     emptyTitle: '从第一次护理开始',
     emptyMessage: '完成跟练后，记录会保存在这里。每周做一次，连续周数就不会中断。',
     browseRoutines: '去看看跟练',
-    importBackup: '导入备份',
   },
   log: {
     title: '记录详情',
-    clear: '清除感受和备注',
+    feedback: '感受和备注',
+    clear: '清除',
     delete: '删除记录',
     deleteTitle: '删除这条记录？',
     deleteMessage: '删除后，这次护理将不再计入记录和统计，且无法恢复。',

@@ -3,6 +3,7 @@ import type { Translations } from '@/i18n/translations';
 export const reminder: Translations['reminder'] = {
   title: '每日提醒',
   toggle: '每天提醒我',
+  heading: '让护理成为习惯',
   explanation: '每天只轻轻提醒一次。休息也是护理的一部分，想歇一天也没关系。',
   status: { off: '已关闭', blocked: '未允许通知' },
   time: '提醒时间',

@@ -1,0 +1,78 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { colors, radii, sizes } from '@/config/theme';
+import { useTranslation } from '@/context/LocaleProvider';
+import type { CalendarDay } from '@/domain/statistics';
+
+import { getDayLabel } from './dayLabel';
+import { MAX_DAY_FONT_SCALE } from './WeekdayLabel';
+
+const TILE_SIZE = 40;
+const DOT_SIZE = 4;
+
+interface CalendarDayCellProps {
+  day: CalendarDay;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function CalendarDayCell({ day, isSelected, onPress }: CalendarDayCellProps): ReactNode {
+  const translator = useTranslation();
+  const hasSession = day.sessionCount > 0;
+  const sessionColor = isSelected ? 'textOnAccent' : 'accent';
+
+  return (
+    <Touchable
+      aria-label={getDayLabel(day, translator)}
+      aria-selected={isSelected}
+      disabled={!hasSession}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <View
+        style={[
+          styles.tile,
+          hasSession && styles.sessionTile,
+          day.isToday && styles.todayTile,
+          isSelected && styles.selectedTile,
+        ]}
+      >
+        <Text
+          variant={hasSession ? 'rowTitle' : 'body'}
+          color={hasSession ? sessionColor : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+        >
+          {dayjs(day.date).date()}
+        </Text>
+        {hasSession && <View style={[styles.dot, { backgroundColor: colors[sessionColor] }]} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    borderWidth: 1.5,
+    borderColor: colors.transparent,
+  },
+  sessionTile: { backgroundColor: colors.accentFill },
+  todayTile: { borderColor: colors.accent },
+  selectedTile: { backgroundColor: colors.accent },
+  dot: {
+    position: 'absolute',
+    bottom: 3,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { TextLink } from '@/components/common/TextLink';
+import { sizes, spacing } from '@/config/theme';
+import { useTranslation } from '@/context/LocaleProvider';
+import { useLogIndex } from '@/hooks/useSessionLogs';
+import { useToday } from '@/hooks/useToday';
+
+import { MonthCalendar } from './MonthCalendar';
+import { SessionLogRow } from './SessionLogRow';
+
+/** The calendar, followed by the logs of the selected day or by every log grouped by month. */
+export function HistoryList(): ReactNode {
+  const { t, formatDate } = useTranslation();
+  const logIndex = useLogIndex();
+  const today = useToday();
+  const [pressedDate, setPressedDate] = useState<string | null>(null);
+  // The selection ends when the last log of its day is deleted.
+  const selectedDate =
+    pressedDate !== null && logIndex.logsByDate.has(pressedDate) ? pressedDate : null;
+  const sections =
+    selectedDate === null
+      ? Array.from(logIndex.logsByMonth, ([month, logs]) => ({ key: month, data: logs }))
+      : [{ key: selectedDate, data: logIndex.logsByDate.get(selectedDate) ?? [] }];
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={({ id }) => id}
+      stickySectionHeadersEnabled={false}
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <MonthCalendar
+          logIndex={logIndex}
+          today={today}
+          selectedDate={selectedDate}
+          onSelectDate={setPressedDate}
+        />
+      }
+      ListHeaderComponentStyle={styles.calendar}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <SectionLabel>
+            {formatDate(section.key, selectedDate === null ? 'month' : 'date')}
+          </SectionLabel>
+          {selectedDate !== null && (
+            <TextLink label={t('profile.history.showAll')} onPress={() => setPressedDate(null)} />
+          )}
+        </View>
+      )}
+      renderItem={({ item: log }) => (
+        <Card style={styles.logCard}>
+          <SessionLogRow log={log} today={today} showsNote />
+        </Card>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  calendar: { marginBottom: spacing.sm },
+  sectionHeader: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  logCard: { marginBottom: spacing.sm, paddingHorizontal: 0, paddingVertical: spacing.xs },
+});

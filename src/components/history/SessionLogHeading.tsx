@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { FaceThumbnail } from '@/components/face/FaceThumbnail';
+import { spacing } from '@/config/theme';
+import { getFacePath } from '@/content/facePaths';
+import { getScenario } from '@/content/scenarios';
+import { useTranslation } from '@/context/LocaleProvider';
+import { getLogDateTime, type SessionLog } from '@/domain/sessionLog';
+import { getElement } from '@/face/arrayElement';
+
+export function SessionLogHeading({ log }: { log: SessionLog }): ReactNode {
+  const { t, formatDate } = useTranslation();
+  const { titleKey, coverPathIds } = getScenario(log.scenarioId);
+  const dateTime = getLogDateTime(log);
+  const outcome = t(log.completed ? 'feedback.completedTitle' : 'feedback.endedEarlyTitle');
+
+  return (
+    <View style={styles.row}>
+      <FaceThumbnail path={getFacePath(getElement(coverPathIds, 0))} />
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {t(titleKey)}
+        </Text>
+        <Text>{formatDate(dateTime, 'fullDate')}</Text>
+        <Text variant="caption">{`${formatDate(dateTime, 'time')} · ${outcome}`}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  titles: { flex: 1 },
+});

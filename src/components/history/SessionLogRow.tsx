@@ -1,0 +1,65 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { FeelingIcon } from '@/components/sessionLog/FeelingIcon';
+import { colors, radii, sizes, tones } from '@/config/theme';
+import { getScenario } from '@/content/scenarios';
+import { useTranslation } from '@/context/LocaleProvider';
+import { type Feeling, getLogDate, type SessionLog } from '@/domain/sessionLog';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+function FeelingTile({ feeling }: { feeling: Feeling | null }): ReactNode {
+  return (
+    <View style={[styles.tile, feeling !== null && tones.accent]}>
+      {feeling === null ? (
+        <Icon name="checkmark" color="textSecondary" />
+      ) : (
+        <FeelingIcon feeling={feeling} size={26} />
+      )}
+    </View>
+  );
+}
+
+interface SessionLogRowProps {
+  log: SessionLog;
+  /** A log from another year than `today` shows its year. */
+  today: string;
+  showsNote?: boolean;
+}
+
+export function SessionLogRow({ log, today, showsNote = false }: SessionLogRowProps): ReactNode {
+  const { t, formatDate } = useTranslation();
+  const navigation = useRootNavigation();
+  const date = getLogDate(log);
+  const details = [
+    formatDate(date, dayjs(date).isSame(today, 'year') ? 'monthDay' : 'date'),
+    t(`routines.methods.${log.method}`),
+    ...(log.feeling === null ? [] : [t(`feedback.feelings.${log.feeling}`)]),
+  ];
+
+  return (
+    <ListRow
+      leading={<FeelingTile feeling={log.feeling} />}
+      title={t(getScenario(log.scenarioId).titleKey)}
+      subtitle={details.join(' · ')}
+      excerpt={showsNote ? log.note?.trim() : undefined}
+      onPress={() => navigation.navigate('SessionLog', { logId: log.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.neutralFill,
+  },
+});

@@ -1,0 +1,80 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+
+import { useServices } from '@/context/ServicesContext';
+import { type Backup, readBackup, serializeBackup } from '@/domain/backup';
+import { type MergePlan, planFavoriteMerge, planMerge } from '@/domain/backupMerge';
+import { writeSessionLogs } from '@/storage/sessionLogs';
+
+import { useEntitlements, useRefreshEntitlements } from './useEntitlements';
+import { useFavorites, useUpdateFavorites } from './useFavorites';
+import { sessionLogsQuery, useSessionLogs } from './useSessionLogs';
+
+export interface ImportPreview {
+  readonly backup: Backup;
+  readonly plan: MergePlan;
+  /** False when the store did not answer, so `plan` applies the cached favorites limit. */
+  readonly areEntitlementsFresh: boolean;
+}
+
+export function useExportBackup(): UseMutationResult<void, Error, void> {
+  const { backupFiles } = useServices();
+  const sessionLogs = useSessionLogs();
+  const favorites = useFavorites();
+
+  return useMutation({
+    mutationFn: () => {
+      const now = dayjs();
+      return backupFiles.shareFile(
+        `jadeline-backup-${now.format('YYYY-MM-DD')}.json`,
+        serializeBackup({ exportedAt: now.toISOString(), sessionLogs, favorites }),
+      );
+    },
+  });
+}
+
+/** Picks and validates a file without importing it. The result is null for a cancelled picker. */
+export function usePreviewImport(): UseMutationResult<ImportPreview | null, Error, void> {
+  const { backupFiles } = useServices();
+  const sessionLogs = useSessionLogs();
+  const favorites = useFavorites();
+  const refreshEntitlements = useRefreshEntitlements();
+
+  return useMutation({
+    mutationFn: async () => {
+      const file = await backupFiles.pickFile();
+      if (!file) return null;
+      const backup = await readBackup(file);
+      const refreshStartMs = Date.now();
+      const { unlimitedFavorites, checkedAt } = await refreshEntitlements();
+      return {
+        backup,
+        plan: planMerge({ sessionLogs, favorites }, backup, unlimitedFavorites),
+        areEntitlementsFresh: checkedAt !== null && Date.parse(checkedAt) >= refreshStartMs,
+      };
+    },
+  });
+}
+
+/** Idempotent: repeating a failed import adds only the entries that are still missing. */
+export function useImportBackup(): UseMutationResult<MergePlan, Error, Backup> {
+  const queryClient = useQueryClient();
+  const sessionLogs = useSessionLogs();
+  const favorites = useFavorites();
+  const updateFavorites = useUpdateFavorites();
+  const { unlimitedFavorites } = useEntitlements();
+
+  return useMutation({
+    mutationFn: async (backup) => {
+      const plan = planMerge({ sessionLogs, favorites }, backup, unlimitedFavorites);
+      await writeSessionLogs(plan.newLogs);
+      // Plans again, because the favorites can change while a long history is written.
+      await updateFavorites((currentFavorites) => [
+        ...currentFavorites,
+        ...planFavoriteMerge(currentFavorites, plan.newFavorites, unlimitedFavorites).newFavorites,
+      ]);
+      return plan;
+    },
+    onSettled: () => queryClient.invalidateQueries({ queryKey: sessionLogsQuery.queryKey }),
+  });
+}
