@@ -4,12 +4,14 @@ import { createKeypointFaceTracker, type Detection } from '@/services/keypointFa
 
 import { getReplayLandmarks } from './headMovement';
 
+/** `dropout` is silent for 4 s after every 12 s; `failing` rejects `start`. */
+export const TRACKER_MODES = ['replay', 'dropout', 'unsupported', 'failing'] as const;
+
 const DROPOUT_INTERVAL_MS = 12_000;
 const DROPOUT_DURATION_MS = 4000;
 
 interface FakeFaceTrackerOptions {
-  /** `dropout` is silent for 4 s after every 12 s. */
-  mode?: 'replay' | 'dropout' | 'unsupported';
+  mode?: (typeof TRACKER_MODES)[number];
   frameIntervalMs?: number;
 }
 
@@ -42,6 +44,7 @@ export function createFakeFaceTracker({
   const tracker = createKeypointFaceTracker({
     isSupported: () => mode !== 'unsupported',
     start: (target) => {
+      if (mode === 'failing') return Promise.reject(new Error('trackerMode is failing'));
       const startTimeMs = Date.now();
       currentTarget = target;
       frameTimer ??= setInterval(() => emitDetection(startTimeMs), frameIntervalMs);

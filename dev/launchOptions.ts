@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
 import { BILLING_MODES, USER_TYPES } from './billing.fake';
+import { TRACKER_MODES } from './faceTracker.fake';
 
 /** The values that the dev menu offers. A URL may give any non-negative `logCount`. */
 export const LAUNCH_OPTION_VALUES = {
   userType: USER_TYPES,
   billingMode: BILLING_MODES,
-  trackerMode: ['replay', 'dropout', 'unsupported'],
+  trackerMode: TRACKER_MODES,
   cameraPermission: ['undetermined', 'granted', 'denied'],
   notificationPermission: ['undetermined', 'granted', 'denied'],
   logCount: ['30', '5000'],
