@@ -6,6 +6,8 @@ import type { LaunchOptions } from '@dev/launchOptions';
 
 import { DEVICES } from './devices';
 
+export const VERIFY_PATH = '/v1/entitlements/verify';
+
 const TRANSITION_DURATION_MS = 500;
 
 export interface AppDriver {
@@ -38,6 +40,8 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.message));
     page.on('console', (message) => {
+      // Chromium itself logs each failed request, and the app must work without the server.
+      if (message.location().url.endsWith(VERIFY_PATH)) return;
       if (message.type() === 'error') errorMessages.push(message.text());
     });
     await emulateSafeArea(page);
