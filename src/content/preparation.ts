@@ -4,7 +4,7 @@ import type { Method } from './methods';
 import type { ScenarioId } from './scenarioIds';
 import { type Area, getScenario } from './scenarios';
 
-const ITEM_IDS = ['wash', 'eyewear', 'hair', 'oil', 'tissue', 'tool', 'phone'] as const;
+const ITEM_IDS = ['wash', 'oil', 'eyewear', 'tissue', 'phone', 'hair', 'tool'] as const;
 export type PreparationItemId = (typeof ITEM_IDS)[number];
 
 export interface Preparation {

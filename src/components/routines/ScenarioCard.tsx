@@ -22,6 +22,11 @@ const FADE_STOPS: readonly GradientStop[] = [
   { offset: 1, color: 'backgroundStart' },
 ];
 
+/** Breaks a Japanese title after its particle, where default wrapping would split a word. */
+function insertLineBreak(title: string): string {
+  return title.replace(/[のを]/, '$&\n');
+}
+
 interface ScenarioCardProps {
   scenario: Scenario;
   coverWidth: number;
@@ -44,9 +49,12 @@ export function ScenarioCard({
       : getPathCrop(getElement(paths, 0), AREA_CROP_HEIGHT_FRACTION);
   const aspectRatio = isHorizontal ? HORIZONTAL_COVER_ASPECT_RATIO : COVER_ASPECT_RATIO;
   const duration = t('routines.minuteCount', { count: scenario.estMinutes });
+  const title = t(scenario.titleKey);
+  const subtitle = `${t(`routines.areas.${scenario.area}`)} · ${duration}`;
 
   return (
     <TouchableCard
+      aria-label={`${title}, ${subtitle}`}
       onPress={onPress}
       style={[styles.card, isHorizontal ? styles.horizontalCard : { width: coverWidth }]}
     >
@@ -61,8 +69,8 @@ export function ScenarioCard({
         {!isHorizontal && <Gradient direction="vertical" stops={FADE_STOPS} />}
       </View>
       <View style={[styles.text, isHorizontal && styles.horizontalText]}>
-        <Text variant="rowTitle">{t(scenario.titleKey)}</Text>
-        <Text variant="caption">{`${t(`routines.areas.${scenario.area}`)} · ${duration}`}</Text>
+        <Text variant="rowTitle">{insertLineBreak(title)}</Text>
+        <Text variant="caption">{subtitle}</Text>
         {isHorizontal && (
           <Text variant="caption" color="textBody" style={styles.description}>
             {t(scenario.descriptionKey)}

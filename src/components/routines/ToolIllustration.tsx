@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { GUA_SHA_OUTLINE } from '@/components/common/Icon';
 import { colors, radii } from '@/config/theme';
@@ -19,14 +19,10 @@ const NOTCH_SEGMENT = 'M12.5 11.2Q14 11.4 15 12C17 13 19 12 20 10Q20.7 8.7 22 7.
 function SideView({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
-      <Rect y={48} width={92} height={20} fill={colors.surfaceHighlight} />
+      <Path d="M0 48h92v20H0z" fill={colors.surfaceHighlight} />
       <Path d="M0 48H92" stroke={colors.textSecondary} />
-      <Rect
-        x={10}
-        y={42}
-        width={70}
-        height={6}
-        rx={3}
+      <Path
+        d="M13 42h64a3 3 0 0 1 0 6H13a3 3 0 0 1 0-6z"
         fill={colors.jadeBorder}
         stroke={colors.jade}
         transform={`rotate(${-TOOL_ANGLE_DEGREES} 12 48)`}
@@ -51,8 +47,7 @@ const DRAWINGS: Record<ToolTopic, ReactNode> = {
     <SideView>
       <Path d="M72 48A60 60 0 0 0 70 32.5" stroke={colors.textPrimary} />
       <SvgText
-        x={60}
-        y={63}
+        transform="translate(60 63)"
         fill={colors.textPrimary}
         fontFamily={typography.label.fontFamily}
         fontSize={typography.label.fontSize}

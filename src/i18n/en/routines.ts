@@ -76,7 +76,7 @@ export const routines = {
       title: 'Light pressure, always on oil',
       body: 'Glide one way and take the tool off the skin to return.',
     },
-    excludedAreas: 'Never use it on the lips or directly under the eyes.',
+    excludedAreas: 'Never on the lips or directly under the eyes.',
     handsInstead:
       'Use your hands instead if you have rosacea. If you take blood thinners or have a bleeding disorder or a history of clots, skip the tool and ask a clinician first.',
   },

@@ -5,7 +5,7 @@ export const routines: Translations['routines'] = {
   lastSession: {
     title: '前回のケア：%{date}',
     emptyTitle: 'まだ記録がありません',
-    emptyHint: 'コースを選んで手順を見てみましょう。',
+    emptyHint: 'コースを選んでみましょう。',
     repeat: 'もう一度',
   },
   scenarios: {
@@ -70,7 +70,7 @@ export const routines: Translations['routines'] = {
     title: 'かっさプレートの使い方',
     angle: { title: '角度', body: '肌に対して約15°に寝かせます。' },
     longEdge: { title: '長いふち', body: '頬とおでこに。' },
-    notch: { title: 'くぼみ', body: 'フェイスラインと眉に。' },
+    notch: { title: 'くぼみ', body: 'あごのラインと眉に。' },
     pressure: {
       title: '必ずオイルをつけて、軽い力で',
       body: '一方向にすべらせ、戻すときは肌から離します。',

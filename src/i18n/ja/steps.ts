@@ -41,8 +41,8 @@ export const steps: Translations['steps'] = {
       instruction: '長いふちで、頬骨の下まで。',
     },
     lowerCheek: {
-      leftTitle: '左の頬の下側',
-      rightTitle: '右の頬の下側',
+      leftTitle: '左頬の下側',
+      rightTitle: '右頬の下側',
       instruction: '長いふちで、口角の横から耳へ。',
     },
     cheekbone: {
@@ -57,13 +57,13 @@ export const steps: Translations['steps'] = {
     },
     foreheadUpwardCenter: { title: 'おでこの中央', instruction: '長いふちで、眉間から上へ。' },
     foreheadUpwardSide: {
-      leftTitle: '左のおでこを上へ',
-      rightTitle: '右のおでこを上へ',
+      leftTitle: 'おでこの左側を上へ',
+      rightTitle: 'おでこの右側を上へ',
       instruction: '長いふちで、眉から生えぎわへ。',
     },
     foreheadOutward: {
-      leftTitle: '左のおでこを外へ',
-      rightTitle: '右のおでこを外へ',
+      leftTitle: 'おでこの左側を外へ',
+      rightTitle: 'おでこの右側を外へ',
       instruction: '長いふちで、こめかみまで。',
     },
   },
