@@ -24,11 +24,12 @@ export function ScenarioDetailScreen({ route }: RootScreenProps<'ScenarioDetail'
   const { method } = useSettings();
   const updateSettings = useUpdateSettings();
   const { icon, accessibilityHint, isStarting, startSession } = useSessionStart(scenarioId, method);
+  const scenario = getScenario(scenarioId);
   const steps = getRoutineSteps(scenarioId, method);
 
   return (
     <Screen
-      header={<NavigationBar isFloating />}
+      header={<NavigationBar title={t(scenario.titleKey)} isFloating />}
       footer={
         <Button
           label={t('routines.start')}
@@ -39,7 +40,7 @@ export function ScenarioDetailScreen({ route }: RootScreenProps<'ScenarioDetail'
         />
       }
     >
-      <ScenarioHero scenario={getScenario(scenarioId)} steps={steps} />
+      <ScenarioHero scenario={scenario} steps={steps} />
       <SegmentedControl
         options={METHODS.map((value) => ({
           value,

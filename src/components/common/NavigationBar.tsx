@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/config/theme';
+import { colors, sizes, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 import { IconButton } from './IconButton';
+import { IsScrolledContext } from './IsScrolledContext';
 import { Text } from './Text';
 
 interface NavigationBarProps {
@@ -13,7 +14,7 @@ interface NavigationBarProps {
   /** Back is at the start of the bar and Close at its end. Both leave the screen. */
   exitButton?: 'back' | 'close';
   trailing?: ReactNode;
-  /** Overlaps the content, for a screen that starts with a picture. */
+  /** Overlaps a picture at the start of the content. Its background and title appear on scroll. */
   isFloating?: boolean;
 }
 
@@ -26,9 +27,10 @@ export function NavigationBar({
 }: NavigationBarProps): ReactNode {
   const navigation = useRootNavigation();
   const { t } = useTranslation();
+  const isScrolled = use(IsScrolledContext);
 
   return (
-    <View style={[styles.bar, isFloating && styles.floating]}>
+    <View style={[styles.bar, isFloating && [styles.floating, isScrolled && styles.opaque]]}>
       <View style={styles.slot}>
         {exitButton === 'back' && (
           <IconButton
@@ -38,7 +40,7 @@ export function NavigationBar({
           />
         )}
       </View>
-      {title !== undefined && (
+      {title !== undefined && (!isFloating || isScrolled) && (
         <Text role="heading" variant="button" align="center" style={styles.title}>
           {title}
         </Text>
@@ -65,6 +67,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   floating: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  opaque: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.inputBorder,
+    backgroundColor: colors.backgroundStart,
+    pointerEvents: 'auto',
+  },
   slot: { minWidth: sizes.touchTarget },
   title: { flex: 1 },
 });

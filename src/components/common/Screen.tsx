@@ -1,11 +1,15 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/config/theme';
 
 import { Gradient, type GradientStop } from './Gradient';
+import { IsScrolledContext } from './IsScrolledContext';
+
+/** The scroll offset at which the text below a picture approaches a floating header. */
+const SCROLLED_OFFSET = 100;
 
 const BACKGROUND_STOPS: readonly GradientStop[] = [
   { offset: 0, color: 'backgroundStart' },
@@ -22,7 +26,8 @@ interface ScrollingContentProps {
 function ScrollingContent({
   children,
   scrollsToEndOnKeyboard = false,
-}: ScrollingContentProps): ReactNode {
+  onScrolledChange,
+}: ScrollingContentProps & { onScrolledChange: (isScrolled: boolean) => void }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -38,6 +43,10 @@ function ScrollingContent({
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        onScrolledChange(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+      }
       contentContainerStyle={styles.scrollingContent}
     >
       {children}
@@ -63,6 +72,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
+  const [isScrolled, setIsScrolled] = useState(false);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
@@ -75,9 +85,13 @@ export function Screen({
       <Gradient direction="diagonal" stops={BACKGROUND_STOPS} />
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header}
+        <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
         <View style={styles.fill}>
-          {isScrollable ? <ScrollingContent {...contentProps} /> : contentProps.children}
+          {isScrollable ? (
+            <ScrollingContent {...contentProps} onScrolledChange={setIsScrolled} />
+          ) : (
+            contentProps.children
+          )}
         </View>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

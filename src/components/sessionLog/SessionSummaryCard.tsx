@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Text } from '@/components/common/Text';
+import { StatisticRow } from '@/components/common/StatisticRow';
 import { useTranslation } from '@/context/LocaleProvider';
 import type { SessionLog } from '@/domain/sessionLog';
 
@@ -13,25 +12,15 @@ function formatDuration(totalSeconds: number): string {
 
 export function SessionSummaryCard({ log }: { log: SessionLog }): ReactNode {
   const { t } = useTranslation();
-  const columns = [
+  const statistics = [
     { label: t('feedback.summary.duration'), value: formatDuration(log.activeSeconds) },
     { label: t('feedback.summary.steps'), value: `${log.stepsCompleted} / ${log.stepsTotal}` },
     { label: t('routines.method'), value: t(`routines.methods.${log.method}`) },
   ];
 
   return (
-    <Card style={styles.card}>
-      {columns.map(({ label, value }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.column}>
-          <Text variant="heading">{value}</Text>
-          <Text variant="caption">{label}</Text>
-        </View>
-      ))}
+    <Card>
+      <StatisticRow statistics={statistics} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { flexGrow: 1, alignItems: 'center' },
-});
