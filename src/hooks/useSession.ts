@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import type { RoutineStep } from '@/content/routineStep';
 import { getPrompt, isSessionOver } from '@/domain/sessionState';
 
+import { subscribeToAppState } from './useAppState';
 import { type SessionOverListener, useSessionRecorder } from './useSessionRecorder';
 import { useSessionSpeech } from './useSessionSpeech';
 import { type SessionController, useSessionTimer } from './useSessionTimer';
@@ -17,13 +18,13 @@ export function useSession(
 ): SessionController {
   const { state, sendEvent } = useSessionTimer(steps);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') sendEvent('pause');
-    });
-    return () => subscription.remove();
-  }, [sendEvent]);
-
+  useEffect(
+    () =>
+      subscribeToAppState(() => {
+        if (AppState.currentState !== 'active') sendEvent('pause');
+      }),
+    [sendEvent],
+  );
   usePreventRemove(!isSessionOver(state), () =>
     sendEvent(state.isConfirmingEnd ? 'cancelEnd' : 'requestEnd'),
   );

@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+
+import { readSessionLogs } from '@/storage/sessionLogs';
+
+import { setAppState } from './appState';
+import { installFakeBackHandler, pressHardwareBack } from './backHandler';
+import { pressButton } from './interactions';
+import {
+  advanceSession,
+  COUNTDOWN_MS,
+  endSession,
+  finishSession,
+  FIRST_STEP_MS,
+  openSession,
+  renderSession,
+  renderSubscriberApp,
+  skipSteps,
+} from './sessionDriver';
+import { failNextStorageWrite } from './storageFailures';
+
+jest.mock('expo-keep-awake');
+
+let wakeLockCount = 0;
+
+function useFakeKeepAwake() {
+  useEffect(() => {
+    wakeLockCount++;
+    return () => {
+      wakeLockCount--;
+    };
+  }, []);
+}
+
+function getResources({ camera, faceTracker, speech }: Awaited<ReturnType<typeof renderSession>>) {
+  return {
+    camera: camera.isPreviewMounted(),
+    tracker: faceTracker.isRunning(),
+    wakeLock: wakeLockCount > 0,
+    speech: speech.getActiveText(),
+  };
+}
+
+beforeEach(() => {
+  jest.mocked(useKeepAwake).mockImplementation(useFakeKeepAwake);
+  installFakeBackHandler();
+});
+
+describe('end confirmation', () => {
+  it('stops the timer while it is open', async () => {
+    await renderSession();
+
+    await pressButton('End session');
+    await advanceSession(COUNTDOWN_MS);
+    await pressButton('Keep going');
+    await advanceSession(COUNTDOWN_MS);
+
+    expect(screen.getByText('Rep 1 / 5')).toBeVisible();
+  });
+
+  it('opens on the back button, and closes on a second press', async () => {
+    await renderSession();
+
+    await pressHardwareBack();
+    expect(screen.getByText('End this session?')).toBeVisible();
+
+    await pressHardwareBack();
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
+  it('is omitted before the session starts', async () => {
+    await renderSubscriberApp();
+    await openSession();
+
+    await pressHardwareBack();
+
+    expect(screen.getByRole('button', { name: 'Start guided session' })).toBeVisible();
+  });
+});
+
+describe('log', () => {
+  it('is not written without a completed step', async () => {
+    await renderSession();
+
+    await skipSteps(1);
+    await endSession();
+
+    expect(screen.getByRole('button', { name: 'Start guided session' })).toBeVisible();
+    expect(await readSessionLogs()).toEqual([]);
+  });
+
+  it('is written after the first step and updated after later steps', async () => {
+    await renderSession();
+
+    await advanceSession(FIRST_STEP_MS);
+    const [firstLog] = await readSessionLogs();
+    expect(firstLog).toMatchObject({ stepsCompleted: 1, stepsTotal: 7, activeSeconds: 21 });
+
+    await advanceSession(COUNTDOWN_MS + 8 * 3000);
+    const logs = await readSessionLogs();
+    expect(logs).toMatchObject([{ id: firstLog?.id, stepsCompleted: 2, completed: false }]);
+    expect(logs[0]?.endedAt).not.toBe(firstLog?.endedAt);
+  });
+
+  it('recovers from a failed write when the session ends early', async () => {
+    await renderSession();
+    failNextStorageWrite();
+    await advanceSession(FIRST_STEP_MS);
+
+    await endSession();
+
+    expect(screen.getByText('Session ended early')).toBeVisible();
+    expect(await readSessionLogs()).toMatchObject([{ stepsCompleted: 1, completed: false }]);
+  });
+
+  it('reports a failure of the last write', async () => {
+    await renderSession();
+    await advanceSession(FIRST_STEP_MS);
+    await readSessionLogs();
+
+    failNextStorageWrite();
+    await endSession();
+
+    expect(screen.getByText(/Couldn't save to this phone/)).toBeVisible();
+  });
+
+  it('has completed: true after the last step', async () => {
+    await renderSession();
+
+    await skipSteps(6);
+    await advanceSession(COUNTDOWN_MS + 3 * 6000);
+
+    expect(screen.getByText('Session complete')).toBeVisible();
+    expect(await readSessionLogs()).toMatchObject([{ stepsCompleted: 1, completed: true }]);
+  });
+});
+
+describe('resources', () => {
+  const RELEASED = { camera: false, tracker: false, wakeLock: false, speech: null };
+
+  it.each([
+    ['an early end', endSession],
+    ['skipping every step', () => skipSteps(7)],
+    ['leaving the foreground', () => setAppState('background')],
+    ['an unmount', () => screen.unmountAsync()],
+  ])('are released after %s', async (_description, leaveSession) => {
+    const fakes = await renderSession();
+    expect(Object.values(getResources(fakes)).every(Boolean)).toBe(true);
+
+    await leaveSession();
+
+    expect(getResources(fakes)).toEqual(RELEASED);
+  });
+
+  it('are released after the finish, without interrupting the finish cue', async () => {
+    const fakes = await renderSession();
+
+    await finishSession();
+
+    expect(getResources(fakes)).toEqual({
+      ...RELEASED,
+      speech: 'Session complete. Take a slow breath.',
+    });
+  });
+});
