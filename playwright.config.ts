@@ -35,6 +35,13 @@ export default defineConfig({
   projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenshotProjects],
   webServer: [
     {
+      command: 'npm run dev:server',
+      url: 'http://localhost:3000/health',
+      reuseExistingServer: true,
+      // The first start may compile better-sqlite3.
+      timeout: 600_000,
+    },
+    {
       command: `npm run dev:app -- --port ${PREVIEW_PORT}`,
       url: PREVIEW_URL,
       reuseExistingServer: true,
