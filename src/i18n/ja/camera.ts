@@ -3,11 +3,11 @@ import type { Translations } from '@/i18n/translations';
 export const camera: Translations['camera'] = {
   faceLost: {
     title: '顔を枠内に合わせてください',
-    hint: '一時停止中です。手を下ろすか、部屋を明るくしてください。',
+    hint: '停止中。手を下ろし、明るい所へ。',
   },
   error: {
     title: 'カメラを起動できません',
-    message: 'カメラを使用中のほかのアプリを閉じてから、もう一度お試しください。',
+    message: 'カメラを使用中のアプリを閉じて、もう一度お試しください。',
   },
   permission: {
     Session: {
@@ -20,7 +20,7 @@ export const camera: Translations['camera'] = {
     },
     denied: {
       title: 'カメラの許可が必要です',
-      message: '「設定」でJadelineにカメラの使用を許可してから、この画面に戻ってください。',
+      message: '「設定」でカメラの使用を許可してから、この画面に戻ってください。',
     },
     onDevice: { title: 'この端末内で処理', body: '映像を外部に送信しません。' },
     noRecording: { title: '何も記録しません', body: '撮影も録音も行いません。' },
