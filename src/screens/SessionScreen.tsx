@@ -14,6 +14,7 @@ import { getRoutineSteps } from '@/content/routines';
 import type { SessionEventType } from '@/domain/sessionReducer';
 import { getCurrentStep, getPrompt } from '@/domain/sessionState';
 import type { TrackingStatus } from '@/hooks/useFaceTracking';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useSession } from '@/hooks/useSession';
 import { useSessionProgress } from '@/hooks/useSessionProgress';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -31,6 +32,7 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
     log ? navigation.replace('PostSession', { log }) : navigation.goBack(),
   );
   const progress = useSessionProgress(state);
+  const footerLayout = useLayoutSize();
   const step = getCurrentStep(state);
   const prompt = getPrompt(state);
 
@@ -38,11 +40,11 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
     <View style={styles.screen}>
       <View aria-hidden={state.isConfirmingEnd} style={styles.screen}>
         <TrackedCamera
-          path={getFacePath(step.pathId)}
+          path={state.stage === 'positioning' ? null : getFacePath(step.pathId)}
           repProgress={progress.repProgress}
           onStatusChange={(status) => sendEvent(TRACKING_EVENT_TYPES[status])}
         />
-        <PromptOverlay prompt={prompt} />
+        <PromptOverlay prompt={prompt} footerHeight={footerLayout.size?.height} />
         <SessionHeader
           state={state}
           routineProgress={progress.routineProgress}
@@ -56,7 +58,12 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
           />
         )}
         {prompt !== 'toolSwitch' && prompt !== 'cameraFailed' && (
-          <SessionFooter state={state} sendEvent={sendEvent} progress={progress} />
+          <SessionFooter
+            state={state}
+            sendEvent={sendEvent}
+            progress={progress}
+            onLayout={footerLayout.onLayout}
+          />
         )}
       </View>
       {state.isConfirmingEnd && (

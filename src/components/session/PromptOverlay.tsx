@@ -7,18 +7,28 @@ import { useTranslation } from '@/context/LocaleProvider';
 import type { SessionPrompt } from '@/domain/sessionState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+interface PromptOverlayProps {
+  prompt: SessionPrompt | null;
+  /** Undefined until the footer's first layout. */
+  footerHeight: number | undefined;
+}
+
 /** Covers the camera image, below the header and footer, while a prompt holds the timer. */
-export function PromptOverlay({ prompt }: { prompt: SessionPrompt | null }): ReactNode {
+export function PromptOverlay({ prompt, footerHeight }: PromptOverlayProps): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(prompt === 'faceLost' ? t('camera.faceLost.title') : undefined);
 
   switch (prompt) {
     case 'positioning':
       return (
-        <FaceGuide title={t('session.positioning.title')} hint={t('session.positioning.hint')} />
+        <FaceGuide
+          title={t('session.positioning.title')}
+          hint={t('session.positioning.hint')}
+          bottomInset={footerHeight}
+        />
       );
     case 'faceLost':
-      return <FaceGuide />;
+      return <FaceGuide bottomInset={footerHeight} />;
     case 'paused':
     case 'toolSwitch':
       return <View style={[StyleSheet.absoluteFill, styles.backdrop]} />;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Gradient, type GradientStop } from '@/components/common/Gradient';
@@ -22,18 +22,26 @@ const SCRIM_STOPS: readonly GradientStop[] = [
   { offset: 0.55, color: 'backgroundEnd', opacity: 0.96 },
 ];
 
-interface SessionFooterProps extends SessionController {
+interface SessionFooterProps extends SessionController, Pick<ViewProps, 'onLayout'> {
   progress: SessionProgress;
 }
 
-export function SessionFooter({ state, sendEvent, progress }: SessionFooterProps): ReactNode {
+export function SessionFooter({
+  state,
+  sendEvent,
+  progress,
+  onLayout,
+}: SessionFooterProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
   const toggleEventType = state.isPausedByUser ? 'resume' : 'pause';
 
   return (
-    <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
+    >
       <Gradient direction="vertical" stops={SCRIM_STOPS} style={styles.scrim} />
       <StepPanel state={state} progress={progress} />
       <View style={styles.controls}>

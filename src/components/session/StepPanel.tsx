@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { colors, radii, spacing } from '@/config/theme';
+import { colors, radii, spacing, type Tone } from '@/config/theme';
 import { isOtherSide } from '@/content/routineStep';
 import { useTranslation } from '@/context/LocaleProvider';
 import {
@@ -20,7 +20,7 @@ import { PacingRing } from './PacingRing';
 import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './sessionLayout';
 import { StepText } from './StepText';
 
-const RING_SIZE = 72;
+const RING_SIZE = 68;
 const COMPACT_RING_SIZE = 56;
 
 function formatCounter(state: SessionState, t: Translate): string {
@@ -41,6 +41,28 @@ function formatAnnouncement(state: SessionState, t: Translate): string {
   });
 }
 
+function StepCounter({ state, tone }: { state: SessionState; tone: Tone }): ReactNode {
+  const { t } = useTranslation();
+  const pressAction = getPressAction(state);
+  // A fixed size keeps the counter and the badge on one line at 320 pt.
+  const textProps = { variant: 'heading', allowFontScaling: false } as const;
+
+  return (
+    <View style={styles.counter}>
+      <Text {...textProps} color={tone}>
+        {formatCounter(state, t)}
+      </Text>
+      {pressAction && (
+        <View style={[styles.badge, pressAction === 'press' && styles.pressBadge]}>
+          <Text {...textProps} color={pressAction === 'press' ? 'textOnAccent' : 'textPrimary'}>
+            {t(`session.pressActions.${pressAction}`)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
 interface StepPanelProps {
   state: SessionState;
   progress: SessionProgress;
@@ -50,46 +72,40 @@ interface StepPanelProps {
 export function StepPanel({ state, progress }: StepPanelProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
+  const { steps, stepIndex } = state;
   const tone = getCurrentStep(state).acupointId === null ? 'accent' : 'jade';
-  const pressAction = getPressAction(state);
   useAnnouncement(state.stage === 'guiding' ? formatAnnouncement(state, t) : undefined);
 
   return (
-    <View testID="step-panel" style={[styles.panel, isCompact && styles.compactPanel]}>
-      <PacingRing
-        size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}
-        tone={tone}
-        count={getCountdownNumber(state) ?? getRepNumber(state)}
-        progress={progress}
-      />
-      <View style={styles.text}>
-        <View style={styles.counterRow}>
-          <Text variant="button" color={tone} maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
-            {formatCounter(state, t)}
-          </Text>
-          {pressAction && (
-            <View style={[styles.badge, pressAction === 'press' && styles.pressBadge]}>
-              <Text
-                variant="button"
-                color={pressAction === 'press' ? 'textOnAccent' : 'textPrimary'}
-                maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
-              >
-                {t(`session.pressActions.${pressAction}`)}
-              </Text>
-            </View>
-          )}
+    <View testID="step-panel" style={isCompact ? styles.compactPanel : styles.panel}>
+      <View style={styles.row}>
+        <PacingRing
+          size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}
+          tone={tone}
+          count={getCountdownNumber(state) ?? getRepNumber(state)}
+          progress={progress}
+        />
+        <View style={styles.text}>
+          <StepCounter state={state} tone={tone} />
+          <StepText
+            steps={steps}
+            stepIndex={stepIndex}
+            field="titleKey"
+            variant={isCompact ? 'button' : 'heading'}
+          />
         </View>
-        <StepText steps={state.steps} stepIndex={state.stepIndex} />
       </View>
+      <StepText steps={steps} stepIndex={stepIndex} field="instructionKey" variant="bodyLarge" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.screen },
-  compactPanel: { gap: spacing.md, paddingHorizontal: spacing.md },
+  panel: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  compactPanel: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1, gap: 2 },
-  counterRow: { flexDirection: 'row', gap: spacing.sm },
+  counter: { flexDirection: 'row', gap: spacing.sm },
   badge: { paddingHorizontal: spacing.md, borderRadius: radii.pill, backgroundColor: colors.track },
   pressBadge: { backgroundColor: colors.jade },
 });

@@ -2,23 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
+import type { TextVariant } from '@/config/typography';
 import type { RoutineStep } from '@/content/routineStep';
 import { useTranslation } from '@/context/LocaleProvider';
 
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './sessionLayout';
+import { MAX_CAMERA_FONT_SCALE } from './sessionLayout';
 
 interface StepTextProps {
   steps: readonly RoutineStep[];
   stepIndex: number;
+  field: 'titleKey' | 'instructionKey';
+  variant: TextVariant;
 }
 
 /**
- * Shows the title and instruction of the current step. The other steps are laid out invisibly at
- * the same position, so the height is that of the tallest in any language and at any font scale.
+ * Shows `field` of the current step. The other steps are laid out invisibly at the same position,
+ * so the height is that of the tallest, in any language and at any font scale.
  */
-export function StepText({ steps, stepIndex }: StepTextProps): ReactNode {
+export function StepText({ steps, stepIndex, field, variant }: StepTextProps): ReactNode {
   const { t } = useTranslation();
-  const titleVariant = useIsCompactLayout() ? 'button' : 'heading';
 
   return (
     <View style={styles.stack}>
@@ -28,15 +30,13 @@ export function StepText({ steps, stepIndex }: StepTextProps): ReactNode {
           aria-hidden={index !== stepIndex}
           style={[styles.layer, index !== stepIndex && styles.invisible]}
         >
-          <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
-            {t(step.titleKey)}
-          </Text>
           <Text
-            variant="bodyLarge"
+            role={field === 'titleKey' ? 'heading' : undefined}
+            variant={variant}
             color="textPrimary"
             maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
           >
-            {t(step.instructionKey)}
+            {t(step[field])}
           </Text>
         </View>
       ))}

@@ -16,7 +16,7 @@ import { useIsCompactLayout } from './sessionLayout';
 const TILE_SIZE = 92;
 
 const TOOL_TIPS = [
-  { name: 'angle', icon: 'chevron-back' },
+  { name: 'angle', icon: 'speedometer-outline' },
   { name: 'edge', icon: 'gua-sha' },
   { name: 'pressure', icon: 'water-outline' },
   { name: 'handsInstead', icon: 'alert-circle-outline' },
@@ -29,7 +29,7 @@ function SwitchIllustration({ nextTool, size }: { nextTool: Method; size: number
     <View style={styles.illustration}>
       <Icon
         name={isPickUp ? 'hand-left-outline' : 'gua-sha'}
-        size={size * 0.66}
+        size={size * 0.6}
         color="textSecondary"
       />
       <Icon name="arrow-forward" size={24} color="textSecondary" />
