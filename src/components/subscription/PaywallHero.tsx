@@ -23,7 +23,7 @@ const PICTURE_PATH_IDS: Record<PaywallBenefit, readonly FacePathId[]> = {
   fullMap: ['GB14', 'BL2', 'TE23', 'ST2', 'SI18', 'ST4', 'CV24'],
 };
 const GLOW_STOPS: readonly GradientStop[] = [
-  { offset: 0, color: 'amber', opacity: 0.22 },
+  { offset: 0, color: 'amber', opacity: 0.32 },
   { offset: 1, color: 'amber', opacity: 0 },
 ];
 
@@ -35,7 +35,9 @@ export function PaywallHero({ featuredBenefit }: { featuredBenefit: PaywallBenef
   return (
     <View style={styles.hero}>
       <View onLayout={onLayout} style={styles.picture}>
-        <Gradient direction="radial" stops={GLOW_STOPS} />
+        <View style={styles.glow}>
+          <Gradient direction="radial" stops={GLOW_STOPS} />
+        </View>
         {pictureSize && (
           <FaceDiagram
             {...pictureSize}
@@ -68,6 +70,7 @@ export function PaywallHero({ featuredBenefit }: { featuredBenefit: PaywallBenef
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm },
   picture: { flexGrow: 1, minHeight: 96 },
+  glow: { position: 'absolute', height: '100%', aspectRatio: 1.35, alignSelf: 'center' },
   benefit: { flexDirection: 'row', gap: spacing.sm },
   benefitText: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
@@ -30,8 +30,15 @@ export function PaywallOffer({ featuredBenefit, storeRequest }: PaywallOfferProp
   const { products, isLoading, reloadProducts } = useProducts();
   const [selectedProductId, setSelectedProductId] = useState<string>();
   const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
+  const { resetRequest } = storeRequest;
+  const wasStoreUnavailable = storeRequest.outcome === 'unavailable';
   // Without a product, PlanPickerFallback already reports an unavailable store.
-  const outcome = !product && storeRequest.outcome === 'unavailable' ? null : storeRequest.outcome;
+  const outcome = wasStoreUnavailable && !product ? null : storeRequest.outcome;
+
+  useEffect(() => {
+    // A new price query supersedes the failure of an earlier request.
+    if (isLoading && wasStoreUnavailable) resetRequest();
+  }, [isLoading, wasStoreUnavailable, resetRequest]);
 
   function renderMainButton(): ReactNode {
     if (isLoading) {

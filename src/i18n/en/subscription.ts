@@ -1,8 +1,8 @@
 export const subscription = {
   productName: 'Jadeline Guided',
   headlines: {
-    guided: 'See every stroke on your own face',
-    fullMap: 'Find every acupoint on your own face',
+    guided: 'See every stroke on your own\u00A0face',
+    fullMap: 'Find every acupoint on your own\u00A0face',
   },
   benefits: {
     guided: 'Face-tracked guidance for all %{routineCount} routines',
@@ -11,12 +11,12 @@ export const subscription = {
   plans: {
     yearly: {
       title: 'Yearly',
-      billing: 'Billed every year',
+      billing: 'Renews every year',
       subscribe: 'Subscribe for %{price} a year',
     },
     monthly: {
       title: 'Monthly',
-      billing: 'Billed every month',
+      billing: 'Renews every month',
       subscribe: 'Subscribe for %{price} a month',
     },
   },
@@ -91,7 +91,7 @@ export const subscription = {
       all: 'Guided routines, full map and unlimited favorites',
     },
     prompts: {
-      free: { title: 'Free plan', detail: 'Previews and acupoints', action: 'Subscribe' },
+      free: { title: 'Free plan', detail: 'Previews, acupoint list', action: 'Subscribe' },
       upgrade: { title: 'Guided routines', detail: 'Need a subscription', action: 'Subscribe' },
       confirm: { title: 'Purchase to confirm', detail: 'Go online once', action: 'Confirm' },
     },

@@ -11,10 +11,10 @@ export const subscription: Translations['subscription'] = {
     fullMap: '全%{acupointCount}か所のツボマップ',
   },
   plans: {
-    yearly: { title: '年額プラン', billing: '1年ごとのお支払い', subscribe: '年額%{price}で登録' },
+    yearly: { title: '年額プラン', billing: '1年ごとに自動更新', subscribe: '年額%{price}で登録' },
     monthly: {
       title: '月額プラン',
-      billing: '1か月ごとのお支払い',
+      billing: '1か月ごとに自動更新',
       subscribe: '月額%{price}で登録',
     },
   },
@@ -29,20 +29,20 @@ export const subscription: Translations['subscription'] = {
     message: '登録で追加されるのは、コースのガイドだけです。',
   },
   unsupportedWarning: {
-    title: 'この端末は顔トラッキング非対応です',
-    message: '登録しても、この端末ではガイドを利用できません。ツボマップは使えます。',
+    title: '顔トラッキング非対応の端末',
+    message: '登録してもガイドは使えません。ツボマップは利用できます。',
   },
   loadingPrices: '料金を読み込み中…',
-  slowStore: 'いつもより時間がかかっています。',
+  slowStore: '時間がかかっています',
   progress: {
-    purchase: 'ストアの応答を待っています…',
+    purchase: 'ストアに接続中…',
     restore: '購入履歴を確認中…',
     confirm: '購入を確認中…',
   },
   outcomes: {
     unavailable: {
-      title: 'ストアに接続できません。再試行してください',
-      message: '通信状況と、ストアにログインしているかをご確認ください。',
+      title: 'ストアに接続できません',
+      message: '通信状況とストアへのログインを確認して、もう一度お試しください。',
     },
     declined: {
       title: 'お支払いが承認されませんでした',
@@ -69,8 +69,7 @@ export const subscription: Translations['subscription'] = {
   },
   confirmation: {
     title: '購入の確認が必要です',
-    message:
-      'ストアに確認するため、一度インターネットに接続してください。確認に料金はかかりません。',
+    message: 'ストアに確認するため、一度ネットに接続してください。確認に料金はかかりません。',
   },
   status: {
     sources: {

@@ -11,8 +11,8 @@ export const subscription: Translations['subscription'] = {
     fullMap: '含 %{acupointCount} 个穴位的完整穴位图',
   },
   plans: {
-    yearly: { title: '连续包年', billing: '每年扣费', subscribe: '以每年 %{price} 订阅' },
-    monthly: { title: '连续包月', billing: '每月扣费', subscribe: '以每月 %{price} 订阅' },
+    yearly: { title: '连续包年', billing: '每年自动续订', subscribe: '以每年 %{price} 订阅' },
+    monthly: { title: '连续包月', billing: '每月自动续订', subscribe: '以每月 %{price} 订阅' },
   },
   renewalTerms:
     '两种方案权益相同，均会自动续订，直至你取消。订阅不会提高 %{favoriteLimit} 个收藏的上限。Plus 永久版已停售，已购权益继续有效。',
