@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { AcupointRow } from '@/components/acupoints/AcupointRow';
 import { EmptyFavorites } from '@/components/acupoints/EmptyFavorites';
-import { SwipeToRemove } from '@/components/acupoints/SwipeToRemove';
+import { FavoriteRow } from '@/components/acupoints/FavoriteRow';
 import { Chip } from '@/components/common/Chip';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScreenTitle } from '@/components/common/ScreenTitle';
-import { getAcupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
 import { FAVORITE_LIMIT, sortFavoritesNewestFirst } from '@/domain/favorites';
 import { useEntitlements } from '@/hooks/useEntitlements';
@@ -21,9 +19,11 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>): Re
   const { changeFavorite } = useFavoriteActions();
   const favorites = sortFavoritesNewestFirst(useFavorites());
   const count = favorites.length;
-  const countLabel = unlimitedFavorites
-    ? t('acupoints.favorites.savedCount', { count })
-    : t('acupoints.favorites.limitedCount', { count, limit: FAVORITE_LIMIT });
+  const isAboveLimit = !unlimitedFavorites && count > FAVORITE_LIMIT;
+  const countLabel =
+    unlimitedFavorites || isAboveLimit
+      ? t('acupoints.favorites.savedCount', { count })
+      : t('acupoints.favorites.limitedCount', { count, limit: FAVORITE_LIMIT });
 
   return (
     <Screen>
@@ -34,19 +34,14 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>): Re
       {count === 0 && (
         <EmptyFavorites onExplore={() => navigation.navigate('Acupoints', { view: 'explore' })} />
       )}
-      {count > FAVORITE_LIMIT && !unlimitedFavorites && (
+      {isAboveLimit && (
         <Notice
           tone="amber"
           message={t('acupoints.favorites.aboveLimit', { count: FAVORITE_LIMIT - 1 })}
         />
       )}
       {favorites.map(({ acupointId }) => (
-        <SwipeToRemove
-          key={acupointId}
-          onRemove={() => changeFavorite({ acupointId, isFavorite: false })}
-        >
-          <AcupointRow acupoint={getAcupoint(acupointId)} onFavoriteChange={changeFavorite} />
-        </SwipeToRemove>
+        <FavoriteRow key={acupointId} acupointId={acupointId} onFavoriteChange={changeFavorite} />
       ))}
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
+import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
 import type { Acupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
@@ -13,10 +14,11 @@ import { AcupointName } from './AcupointName';
 const WINDOW_HEIGHT_FRACTION = 0.32;
 const CROP_HEIGHT_FRACTION = 0.56;
 
-/** The diagram, name, code and meridian at the top of Acupoint Detail. */
+/** The diagram, names, meridian and duration at the top of Acupoint Detail. */
 export function AcupointHero({ acupoint }: { acupoint: Acupoint }): ReactNode {
   const { t, locale } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const meridian = t(`acupoints.meridians.${acupoint.meridian}`);
 
   return (
     <View style={styles.hero}>
@@ -26,11 +28,18 @@ export function AcupointHero({ acupoint }: { acupoint: Acupoint }): ReactNode {
         height={Math.round(height * WINDOW_HEIGHT_FRACTION)}
         crop={getPathCrop(acupoint.path, CROP_HEIGHT_FRACTION)}
       />
-      <AcupointName role="heading" acupoint={acupoint} variant="title" />
+      <View>
+        <AcupointName role="heading" acupoint={acupoint} variant="title" />
+        <Text variant="caption">
+          {locale === 'en' ? `${acupoint.names.english} · ${meridian}` : meridian}
+        </Text>
+      </View>
       <View style={styles.chips}>
         <Chip label={acupoint.id} />
-        {locale === 'en' && <Chip label={acupoint.names.english} />}
-        <Chip label={t(`acupoints.meridians.${acupoint.meridian}`)} />
+        <Chip
+          icon="time-outline"
+          label={t(`acupoints.detail.durations.${acupoint.routineUse}`, { ...acupoint.duration })}
+        />
       </View>
     </View>
   );

@@ -5,14 +5,10 @@ import { InfoRow } from '@/components/common/InfoRow';
 import type { Acupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
 
-/** The location, technique, duration and cautions of a point. */
+/** The location, technique and cautions of a point. */
 export function AcupointInstructions({ acupoint }: { acupoint: Acupoint }): ReactNode {
   const { t } = useTranslation();
-  const { duration, routineUse } = acupoint;
-  const isReferenceOnly = routineUse === 'referenceOnly';
-  const durationValues = duration
-    ? { ...duration, totalSec: duration.reps * duration.tempoSec }
-    : undefined;
+  const isReferenceOnly = acupoint.routineUse === 'referenceOnly';
 
   return (
     <>
@@ -29,11 +25,6 @@ export function AcupointInstructions({ acupoint }: { acupoint: Acupoint }): Reac
             isReferenceOnly ? 'acupoints.detail.referenceOnly' : 'acupoints.detail.technique',
           )}
           body={t(acupoint.detailKey)}
-        />
-        <InfoRow
-          icon="time-outline"
-          title={t('acupoints.detail.duration')}
-          body={t(`acupoints.detail.durations.${routineUse}`, durationValues)}
         />
       </Card>
       <Card tone="amber">

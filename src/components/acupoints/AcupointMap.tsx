@@ -88,6 +88,6 @@ export function AcupointMap(): ReactNode {
 
 const styles = StyleSheet.create({
   map: { flexGrow: 1, gap: spacing.sm, marginBottom: -spacing.md },
-  diagram: { flexGrow: 1, minHeight: 200 },
+  diagram: { flexGrow: 1, minHeight: 200, marginHorizontal: -spacing.screen },
   carousel: { flexGrow: 0, marginHorizontal: -spacing.screen },
 });

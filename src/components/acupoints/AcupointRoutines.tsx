@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ListCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { FaceThumbnail } from '@/components/face/FaceThumbnail';
+import { spacing } from '@/config/theme';
 import type { Acupoint } from '@/content/acupoints';
 import { getAcupointScenarios } from '@/content/acupointScenarios';
 import { getFacePath } from '@/content/facePaths';
@@ -30,9 +32,14 @@ export function AcupointRoutines({ acupoint }: { acupoint: Acupoint }): ReactNod
             title={t(scenario.titleKey)}
             subtitle={t(isPressed ? 'routines.phases.acupressure' : 'acupoints.detail.onStroke')}
             onPress={() => navigation.navigate('ScenarioDetail', { scenarioId: scenario.id })}
+            style={styles.row}
           />
         ))}
       </ListCard>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});

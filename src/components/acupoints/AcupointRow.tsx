@@ -16,12 +16,14 @@ import { FavoriteButton } from './FavoriteButton';
 
 interface AcupointRowProps {
   acupoint: Acupoint;
+  isLinkDisabled?: boolean;
   onFavoriteChange: ChangeFavorite;
 }
 
 /** Memoized, because a list calls `renderItem` for every row on each keystroke. */
 export const AcupointRow = memo(function AcupointRow({
   acupoint,
+  isLinkDisabled = false,
   onFavoriteChange,
 }: AcupointRowProps): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ export const AcupointRow = memo(function AcupointRow({
     <Card style={styles.card}>
       <Touchable
         aria-label={`${t(acupoint.nameKey)}, ${acupoint.id}, ${summary}`}
+        disabled={isLinkDisabled}
         onPress={() => navigation.navigate('AcupointDetail', { acupointId: acupoint.id })}
         style={styles.link}
       >

@@ -22,7 +22,7 @@ export function EmptyFavorites({ onExplore }: { onExplore: () => void }): ReactN
         <FaceDiagram
           width={PICTURE_SIZE}
           height={PICTURE_SIZE}
-          crop={DIAGRAM_CROPS.portrait}
+          crop={DIAGRAM_CROPS.head}
           stillPaths={PICTURE_PATHS}
           hasFadedEdges
         />

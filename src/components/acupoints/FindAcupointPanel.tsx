@@ -26,6 +26,11 @@ export function FindAcupointPanel({ acupoint }: { acupoint: Acupoint }): ReactNo
         { paddingBottom: Math.max(insets.bottom, spacing.lg) },
       ]}
     >
+      {acupoint.routineUse === 'referenceOnly' && (
+        <Text variant="button" color="amber">
+          {t('acupoints.detail.durations.referenceOnly')}
+        </Text>
+      )}
       <Text variant="bodyLarge" color="textPrimary">
         {t(acupoint.locationKey)}
       </Text>

@@ -38,11 +38,7 @@ export function MapCard({
         <Text variant="label" color={isSelected ? 'jade' : 'textSecondary'}>
           {acupoint.mapOrder}
         </Text>
-        <Icon
-          name={isLocked ? 'lock-closed' : 'chevron-forward'}
-          size={15}
-          color={isLocked ? 'amber' : 'textSecondary'}
-        />
+        {isLocked && <Icon name="lock-closed" size={15} color="amber" />}
       </View>
       <Text variant="rowTitle">{name}</Text>
       <Text variant="caption">{acupoint.id}</Text>
@@ -56,7 +52,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     marginBottom: spacing.xs,
   },
 });

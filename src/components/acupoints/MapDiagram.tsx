@@ -9,16 +9,17 @@ import { type ColorName, colors } from '@/config/theme';
 import type { Acupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
 import { findNearestAcupoint, getAcupointMarkers } from '@/domain/acupointMarkers';
-import { DIAGRAM_CROPS, getDiagramFrame } from '@/face/diagram';
+import { type DiagramCrop, getDiagramFrame } from '@/face/diagram';
 import type { Point, Size } from '@/face/point';
 import { formatDot } from '@/face/svgPath';
 
 import { AcupointDiagram } from './AcupointDiagram';
 
+const MAP_CROP: DiagramCrop = { top: 0.1, bottom: 0.82 };
+const DOT_OUTLINE_WIDTH = 1;
 /** Fractions of the diagram's width. */
 const LOCKED_DOT_DIAMETER = 0.013;
-const UNLOCKED_DOT_DIAMETER = 0.017;
-const DOT_OUTLINE_WIDTH = 1;
+const UNLOCKED_DOT_DIAMETER = 0.016;
 
 interface DotsProps {
   centers: readonly Point[];
@@ -53,7 +54,7 @@ export function MapDiagram({
   onSelect,
 }: MapDiagramProps): ReactNode {
   const { t } = useTranslation();
-  const frame = getDiagramFrame(DIAGRAM_CROPS.head, size);
+  const frame = getDiagramFrame(MAP_CROP, size);
   const markers = getAcupointMarkers(frame);
   const unselectedMarkers = markers.filter(({ acupoint }) => acupoint !== selectedAcupoint);
 
@@ -75,7 +76,7 @@ export function MapDiagram({
         aria-label={t('acupoints.map.diagramLabel', { name: t(selectedAcupoint.nameKey) })}
         style={StyleSheet.absoluteFill}
       >
-        <AcupointDiagram {...size} acupoint={selectedAcupoint} crop={DIAGRAM_CROPS.head} />
+        <AcupointDiagram {...size} acupoint={selectedAcupoint} crop={MAP_CROP} />
         <SvgLayer>
           <Dots
             centers={unselectedMarkers.filter(({ acupoint }) => isLocked(acupoint))}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { StatusMessage } from '@/components/common/StatusMessage';
+import { Card } from '@/components/common/Card';
+import { InfoRow } from '@/components/common/InfoRow';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -11,18 +12,20 @@ interface NoSearchResultsProps {
   onReset: () => void;
 }
 
+/** Compact, so that it stays visible above the keyboard. */
 export function NoSearchResults({ cause, onReset }: NoSearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const title = t('acupoints.noResults.title');
   useAnnouncement(title);
 
   return (
-    <StatusMessage icon="search" title={title} message={t(`acupoints.noResults.${cause}.hint`)}>
+    <Card>
+      <InfoRow icon="search" title={title} body={t(`acupoints.noResults.${cause}.hint`)} />
       <Button
         preset="secondary"
         label={t(`acupoints.noResults.${cause}.reset`)}
         onPress={onReset}
       />
-    </StatusMessage>
+    </Card>
   );
 }

@@ -32,9 +32,9 @@ export const acupoints = {
     duration: 'Duration',
     cautions: 'Cautions',
     durations: {
-      press: '%{reps} presses of %{tempoSec} seconds, %{totalSec} seconds in all.',
-      strokeWaypoint: '%{reps} strokes of %{tempoSec} seconds, %{totalSec} seconds in all.',
-      referenceOnly: 'None. This point is not for pressing.',
+      press: '%{reps} presses, %{tempoSec} seconds each',
+      strokeWaypoint: '%{reps} strokes, %{tempoSec} seconds each',
+      referenceOnly: 'No pressing',
     },
     routines: 'Routines with this point',
     onStroke: 'A stroke passes over it',

@@ -11,7 +11,7 @@ export const acupointTexts: Translations['acupointTexts'] = {
   },
   'EX-HN5': {
     name: '太陽',
-    summary: 'こめかみのくぼみ',
+    summary: 'こめかみ',
     location: '眉尻と目尻の中間から、耳のほうへ指1本分。こめかみのやわらかいくぼみにあります。',
     detail:
       '両手の中指の腹を平らに当て、そのまま、またはゆっくり小さな円を描きながら4秒軽く押し、2秒ゆるめます。',
@@ -46,7 +46,7 @@ export const acupointTexts: Translations['acupointTexts'] = {
   },
   ST6: {
     name: '頰車',
-    summary: 'えらの前、かむ筋肉の上',
+    summary: 'えらの前の筋肉',
     location:
       '耳の下にあるあごの角（えら）から、斜め前上へ指1本分。歯をかみしめると盛り上がり、ゆるめるとくぼむところです。',
     detail: '上下の歯を離し、両手の中指の腹で心地よい強さまで4秒かけて押し、2秒ゆるめます。',
@@ -233,7 +233,7 @@ export const acupointTexts: Translations['acupointTexts'] = {
   },
   TE22: {
     name: '和髎',
-    summary: 'もみあげの後ろのふち',
+    summary: 'もみあげの後ろ',
     location:
       '耳の上側の付け根のすぐ前で、もみあげの後ろのふちにあります。こめかみの脈のすぐ後ろです。',
     detail: '動脈のすぐそばにあるため、場所の紹介のみです。コースで押すことはありません。',

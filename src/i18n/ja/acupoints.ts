@@ -24,8 +24,8 @@ export const acupoints: Translations['acupoints'] = {
     diagramLabel: '%{name}を強調した顔の図',
     cardLabel: '%{order}. %{name}、%{code}',
     lockedCardLabel: '%{order}. %{name}、%{code}、ロック中',
-    freeHint: 'ツボ一覧では、すべてのツボを無料で読めます。',
-    fullHint: 'ツボをタップすると、そのカードに移動します。',
+    freeHint: 'ツボ一覧なら、すべて無料で読めます。',
+    fullHint: 'ツボをタップしてカードを選べます。',
   },
   detail: {
     location: '場所',
@@ -34,9 +34,9 @@ export const acupoints: Translations['acupoints'] = {
     duration: '時間の目安',
     cautions: '注意点',
     durations: {
-      press: '1回%{tempoSec}秒で%{reps}回押します（合計%{totalSec}秒）。',
-      strokeWaypoint: '1回%{tempoSec}秒で%{reps}回なでます（合計%{totalSec}秒）。',
-      referenceOnly: 'なし。このツボは押しません。',
+      press: '%{tempoSec}秒 × %{reps}回押す',
+      strokeWaypoint: '%{tempoSec}秒 × %{reps}回なでる',
+      referenceOnly: '押さないツボ',
     },
     routines: 'このツボを使うコース',
     onStroke: 'なでる動きで通ります',

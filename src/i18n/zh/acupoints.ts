@@ -28,9 +28,9 @@ export const acupoints: Translations['acupoints'] = {
     duration: '时长',
     cautions: '注意事项',
     durations: {
-      press: '按压 %{reps} 次，每次 %{tempoSec} 秒，共 %{totalSec} 秒。',
-      strokeWaypoint: '轻抚 %{reps} 次，每次 %{tempoSec} 秒，共 %{totalSec} 秒。',
-      referenceOnly: '无。这个穴位不作按压。',
+      press: '按压 %{reps} 次，每次 %{tempoSec} 秒',
+      strokeWaypoint: '轻抚 %{reps} 次，每次 %{tempoSec} 秒',
+      referenceOnly: '不作按压',
     },
     routines: '用到这个穴位的跟练',
     onStroke: '按摩路线经过此穴',

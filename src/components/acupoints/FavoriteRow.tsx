@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -7,7 +7,12 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radii, spacing } from '@/config/theme';
+import type { AcupointId } from '@/content/acupointIds';
+import { getAcupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
+import type { ChangeFavorite } from '@/hooks/useFavoriteActions';
+
+import { AcupointRow } from './AcupointRow';
 
 const ACTION_WIDTH = 104;
 const MAX_LABEL_FONT_SCALE = 1.5;
@@ -38,22 +43,27 @@ function RemoveAction({ translation, onPress }: RemoveActionProps): ReactNode {
   );
 }
 
-interface SwipeToRemoveProps {
-  onRemove: () => void;
-  /** Must offer removal without a gesture: screen readers skip the swipe action. */
-  children: ReactNode;
+interface FavoriteRowProps {
+  acupointId: AcupointId;
+  onFavoriteChange: ChangeFavorite;
 }
 
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
+/** Swiping left reveals Remove. Screen readers skip that action and use the row's heart. */
+export function FavoriteRow({ acupointId, onFavoriteChange }: FavoriteRowProps): ReactNode {
+  // Releasing the pointer at the end of a swipe must not open the point.
+  const [isSwiped, setIsSwiped] = useState(false);
+
   return (
     <ReanimatedSwipeable
       overshootFriction={8}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, translation) => (
-        <RemoveAction translation={translation} onPress={onRemove} />
+        <RemoveAction translation={translation} onPress={() => onFavoriteChange({ acupointId, isFavorite: false })} />
       )}
       containerStyle={styles.container}
     >
-      {children}
+      <AcupointRow acupoint={getAcupoint(acupointId)} isLinkDisabled={isSwiped} onFavoriteChange={onFavoriteChange} />
     </ReanimatedSwipeable>
   );
 }
