@@ -10,6 +10,7 @@ function createProject(platform) {
       '^@(assets|dev|modules|test)/(.*)$': '<rootDir>/$1/$2',
       // Metro uses these sources, in which Babel recognizes the gesture callbacks as worklets.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
