@@ -69,6 +69,7 @@ function parseDocument(text: string): unknown {
 
 function createIssueError(issue: v.BaseIssue<unknown>): BackupError {
   const path = issue.path?.map(({ key }) => key);
+  if (path?.[0] === 'exportedAt') return new BackupError('invalidExportDate');
   if (!v.is(entryPathSchema, path)) return new BackupError('damaged');
   const [listName, entryIndex, fieldName] = path;
   const fieldCode = typeof issue.input === 'string' ? ERROR_CODES_BY_FIELD[fieldName] : undefined;

@@ -1,4 +1,5 @@
-type FileErrorCode = 'tooLarge' | 'empty' | 'notBackup' | 'damaged' | 'newerVersion';
+type FileErrorCode =
+  'tooLarge' | 'empty' | 'notBackup' | 'damaged' | 'newerVersion' | 'invalidExportDate';
 type EntryErrorCode =
   | 'duplicateId'
   | 'unknownScenario'

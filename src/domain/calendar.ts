@@ -28,6 +28,11 @@ export function addMonths(month: string, monthCount: number): string {
   return getMonth(firstDay.toISOString());
 }
 
+/** Returns the name of the date format that omits the year only within the year of `today`. */
+export function getShortDateFormat(date: string, today: string): 'monthDay' | 'date' {
+  return date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'date';
+}
+
 /** Returns the index of the week that contains `date`. Consecutive weeks differ by 1. */
 export function getWeekIndex(date: string, firstWeekday: number): number {
   return Math.floor((toEpochDay(date) + EPOCH_WEEKDAY - firstWeekday) / DAYS_PER_WEEK);

@@ -68,7 +68,7 @@ export function getWeekStreak(
     countWeeksEndingAt(currentWeekIndex),
     // The current week does not break the streak until it has ended.
     countWeeksEndingAt(currentWeekIndex - 1),
-    // After westward travel, the newest log can be dated tomorrow.
+    // After travel to an earlier time zone, the newest log can be dated tomorrow.
     countWeeksEndingAt(getWeekIndex(addDays(today, 1), firstWeekday)),
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { NavigationBar } from '@/components/common/NavigationBar';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScreenIntroduction } from '@/components/common/ScreenIntroduction';
-import { StatisticRow } from '@/components/common/StatisticRow';
+import { spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { type ImportPreview, useImportBackup } from '@/hooks/useBackup';
@@ -14,6 +14,7 @@ import { type ImportPreview, useImportBackup } from '@/hooks/useBackup';
 import { formatEntryCounts } from './backupMessages';
 import { ExcludedFavoritesNotice } from './ExcludedFavoritesNotice';
 import { ImportResult } from './ImportResult';
+import { NewEntriesCard } from './NewEntriesCard';
 
 interface ImportReviewProps {
   preview: ImportPreview;
@@ -39,7 +40,8 @@ export function ImportReview({ preview, onCancel }: ImportReviewProps): ReactNod
       header={<NavigationBar title={t('backup.title')} />}
       footer={
         hasNewEntries ? (
-          <>
+          <View style={styles.actions}>
+            {importMutation.isError && <Notice tone="rose" message={t('backup.import.failed')} />}
             <Button
               label={t('backup.import.confirm')}
               isLoading={importMutation.isPending}
@@ -51,26 +53,18 @@ export function ImportReview({ preview, onCancel }: ImportReviewProps): ReactNod
               disabled={importMutation.isPending}
               onPress={onCancel}
             />
-          </>
+          </View>
         ) : (
           <Button label={t('common.done')} onPress={onCancel} />
         )
       }
     >
-      {importMutation.isError && <Notice tone="rose" message={t('backup.import.failed')} />}
       <ScreenIntroduction
         icon="download-outline"
         title={title}
         message={t('backup.preview.exportedOn', { date: formatDate(backup.exportedAt, 'date') })}
       />
-      <Card>
-        <StatisticRow
-          statistics={[
-            { label: t('backup.preview.newSessions'), value: plan.newLogs.length },
-            { label: t('backup.preview.newFavorites'), value: plan.newFavorites.length },
-          ]}
-        />
-      </Card>
+      {hasNewEntries && <NewEntriesCard plan={plan} />}
       <ExcludedFavoritesNotice plan={plan} areEntitlementsFresh={areEntitlementsFresh} />
       {existingEntries !== null && (
         <Notice
@@ -81,3 +75,7 @@ export function ImportReview({ preview, onCancel }: ImportReviewProps): ReactNod
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+});

@@ -6,25 +6,46 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { TextLink } from '@/components/common/TextLink';
 import { sizes, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
+import { getMonth } from '@/domain/calendar';
+import type { SessionLog } from '@/domain/sessionLog';
+import type { LogIndex } from '@/domain/statistics';
 import { useLogIndex } from '@/hooks/useSessionLogs';
 import { useToday } from '@/hooks/useToday';
 
 import { MonthCalendar } from './MonthCalendar';
 import { SessionLogRow } from './SessionLogRow';
 
-/** The calendar, followed by the logs of the selected day or by every log grouped by month. */
+interface LogSection {
+  /** A month or a date. */
+  key: string;
+  data: readonly SessionLog[];
+}
+
+function getMonthSections({ logsByMonth }: LogIndex, month: string, today: string): LogSection[] {
+  const sections = Array.from(logsByMonth, ([key, data]) => ({ key, data }));
+  // The current month includes every log, even one that is dated in the future.
+  return month === getMonth(today) ? sections : sections.filter(({ key }) => key <= month);
+}
+
+/** The calendar, followed by the logs of its selected day, or of its month and all earlier ones. */
 export function HistoryList(): ReactNode {
   const { t, formatDate } = useTranslation();
   const logIndex = useLogIndex();
   const today = useToday();
+  const [month, setMonth] = useState(getMonth(today));
   const [pressedDate, setPressedDate] = useState<string | null>(null);
   // The selection ends when the last log of its day is deleted.
   const selectedDate =
     pressedDate !== null && logIndex.logsByDate.has(pressedDate) ? pressedDate : null;
   const sections =
     selectedDate === null
-      ? Array.from(logIndex.logsByMonth, ([month, logs]) => ({ key: month, data: logs }))
+      ? getMonthSections(logIndex, month, today)
       : [{ key: selectedDate, data: logIndex.logsByDate.get(selectedDate) ?? [] }];
+
+  function changeMonth(nextMonth: string): void {
+    setMonth(nextMonth);
+    setPressedDate(null);
+  }
 
   return (
     <SectionList
@@ -37,6 +58,8 @@ export function HistoryList(): ReactNode {
         <MonthCalendar
           logIndex={logIndex}
           today={today}
+          month={month}
+          onChangeMonth={changeMonth}
           selectedDate={selectedDate}
           onSelectDate={setPressedDate}
         />

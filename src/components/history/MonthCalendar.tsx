@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -16,29 +16,27 @@ const MIN_GRID_WIDTH = DAYS_PER_WEEK * sizes.touchTarget;
 interface MonthCalendarProps {
   logIndex: LogIndex;
   today: string;
+  month: string;
+  onChangeMonth: (month: string) => void;
   selectedDate: string | null;
-  /** Receives null when the selected day is pressed again or the month changes. */
+  /** Receives null when the selected day is pressed again. */
   onSelectDate: (date: string | null) => void;
 }
 
 export function MonthCalendar({
   logIndex,
   today,
+  month,
+  onChangeMonth,
   selectedDate,
   onSelectDate,
 }: MonthCalendarProps): ReactNode {
   const firstWeekday = useFirstWeekday();
-  const [month, setMonth] = useState(getMonth(today));
-
-  function changeMonth(nextMonth: string): void {
-    setMonth(nextMonth);
-    onSelectDate(null);
-  }
 
   return (
     <Card style={styles.card}>
       <View style={styles.grid}>
-        <MonthSwitcher month={month} today={today} logIndex={logIndex} onChange={changeMonth} />
+        <MonthSwitcher month={month} today={today} logIndex={logIndex} onChange={onChangeMonth} />
         <View aria-hidden style={[styles.week, styles.weekdays]}>
           {getWeekDates(today, firstWeekday).map((date) => (
             <View key={date} style={styles.column}>

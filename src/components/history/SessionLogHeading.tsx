@@ -17,20 +17,20 @@ export function SessionLogHeading({ log }: { log: SessionLog }): ReactNode {
   const outcome = t(log.completed ? 'feedback.completedTitle' : 'feedback.endedEarlyTitle');
 
   return (
-    <View style={styles.row}>
+    <View style={styles.heading}>
       <FaceThumbnail path={getFacePath(getElement(coverPathIds, 0))} />
-      <View style={styles.titles}>
-        <Text role="heading" variant="title">
-          {t(titleKey)}
-        </Text>
-        <Text>{formatDate(dateTime, 'fullDate')}</Text>
-        <Text variant="caption">{`${formatDate(dateTime, 'time')} · ${outcome}`}</Text>
-      </View>
+      <Text role="heading" variant="title" align="center" style={styles.title}>
+        {t(titleKey)}
+      </Text>
+      <Text align="center">{formatDate(dateTime, 'fullDate')}</Text>
+      <Text variant="caption" align="center">
+        {`${formatDate(dateTime, 'time')} · ${outcome}`}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
-  titles: { flex: 1 },
+  heading: { alignItems: 'center', gap: 2, paddingBottom: spacing.xs },
+  title: { marginTop: spacing.sm },
 });

@@ -1,13 +1,13 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { FeelingIcon } from '@/components/sessionLog/FeelingIcon';
-import { colors, radii, sizes, tones } from '@/config/theme';
+import { colors, radii, sizes, spacing, tones } from '@/config/theme';
 import { getScenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
+import { getShortDateFormat } from '@/domain/calendar';
 import { type Feeling, getLogDate, type SessionLog } from '@/domain/sessionLog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
@@ -35,7 +35,7 @@ export function SessionLogRow({ log, today, showsNote = false }: SessionLogRowPr
   const navigation = useRootNavigation();
   const date = getLogDate(log);
   const details = [
-    formatDate(date, dayjs(date).isSame(today, 'year') ? 'monthDay' : 'date'),
+    formatDate(date, getShortDateFormat(date, today)),
     t(`routines.methods.${log.method}`),
     ...(log.feeling === null ? [] : [t(`feedback.feelings.${log.feeling}`)]),
   ];
@@ -47,12 +47,16 @@ export function SessionLogRow({ log, today, showsNote = false }: SessionLogRowPr
       subtitle={details.join(' · ')}
       excerpt={showsNote ? log.note?.trim() : undefined}
       onPress={() => navigation.navigate('SessionLog', { logId: log.id })}
+      style={styles.row}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Leaves room for the longest Japanese title on a 320 pt screen.
+  row: { gap: spacing.xs },
   tile: {
+    marginRight: spacing.sm,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

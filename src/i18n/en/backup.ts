@@ -19,15 +19,15 @@ export const backup = {
     confirm: 'Import',
     succeeded: 'Import complete',
     added: 'Added %{entries}.',
-    failed:
-      'Couldn’t finish the import. Nothing was lost. Free up some storage and import again; no entry will be added twice.',
+    failed: 'Couldn’t finish the import. Nothing was lost. Free up some storage and try again.',
   },
   preview: {
     title: 'Ready to import',
     nothingNewTitle: 'Nothing to add',
     exportedOn: 'Backup from %{date}',
-    newSessions: 'New sessions',
-    newFavorites: 'New favorites',
+    newSessions: { one: '%{count} new session', other: '%{count} new sessions' },
+    dateRange: '%{firstDate} – %{lastDate}',
+    newFavorites: { one: '%{count} new favorite', other: '%{count} new favorites' },
     existing: 'Already on this phone and kept as is: %{entries}.',
     overLimit: {
       one: '%{count} favorite is left out because of the limit of %{limit} favorites.',
@@ -48,6 +48,7 @@ export const backup = {
     damaged: 'This backup is incomplete or damaged. Export or copy it again.',
     newerVersion:
       'This backup is from a newer version of Jadeline. Update the app, then try again.',
+    invalidExportDate: 'This backup has a missing or invalid export date. Export it again.',
     duplicateId:
       '%{entry} in this backup is a duplicate of an earlier one. Export the backup again.',
     unknownScenario:

@@ -10,7 +10,7 @@ export const reminder = {
   customTime: 'Another time',
   blocked: {
     title: 'Notifications are off',
-    message: 'Allow notifications for Jadeline in Settings, and your reminder will start.',
+    message: 'To get your reminder, allow notifications in Settings.',
   },
   updateFailed: 'Couldn’t update your daily reminder.',
   notification: {

@@ -23,14 +23,15 @@ export const backup: Translations['backup'] = {
     succeeded: '読み込み完了',
     added: '%{entries}を追加しました。',
     failed:
-      '読み込みを完了できませんでした。データは失われていません。空き容量を増やして、もう一度お試しください。記録が重複することはありません。',
+      '読み込みを完了できませんでした。データは失われていません。空き容量を増やしてお試しください。',
   },
   preview: {
     title: '読み込む内容の確認',
     nothingNewTitle: '追加はありません',
     exportedOn: '%{date}のバックアップ',
-    newSessions: '新しい記録',
-    newFavorites: '新しいお気に入り',
+    newSessions: '新しい記録 %{count}件',
+    dateRange: '%{firstDate}〜%{lastDate}',
+    newFavorites: '新しいお気に入り %{count}件',
     existing: '端末にすでにある%{entries}は、そのまま残ります。',
     overLimit: 'お気に入りは%{limit}件までのため、%{count}件は読み込みの対象外です。',
     purchasesUnconfirmed:
@@ -48,6 +49,8 @@ export const backup: Translations['backup'] = {
       'バックアップが途中で切れているか、破損しています。書き出しかコピーをやり直してください。',
     newerVersion:
       '新しいバージョンのJadelineで作られたバックアップです。アプリを更新してからお試しください。',
+    invalidExportDate:
+      'バックアップの作成日がないか、正しくありません。もう一度書き出してください。',
     duplicateId: 'バックアップの%{entry}が重複しています。もう一度書き出してください。',
     unknownScenario:
       'バックアップの%{entry}は、このバージョンにないコースのものです。アプリを更新してからお試しください。',

@@ -4,14 +4,14 @@ export const reminder: Translations['reminder'] = {
   title: 'リマインダー',
   toggle: '毎日お知らせする',
   heading: 'ケアを毎日の習慣に',
-  explanation: 'お知らせは1日1回だけ。休むこともケアのうちなので、無理のないペースでどうぞ。',
+  explanation: 'お知らせは1日1回だけ。休むのもケアのうち、自分のペースでどうぞ。',
   status: { off: 'オフ', blocked: '未許可' },
   time: '時刻',
   presets: { morning: '朝', midday: '昼', evening: '夕方', bedtime: '寝る前' },
   customTime: 'ほかの時刻',
   blocked: {
     title: '通知がオフです',
-    message: '端末の設定でJadelineの通知を許可すると、リマインダーが届くようになります。',
+    message: '端末の設定でJadelineの通知を許可すると、お知らせが届きます。',
   },
   updateFailed: 'リマインダーを更新できませんでした。',
   notification: {
