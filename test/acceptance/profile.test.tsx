@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { openTab, pressButton, pressControl } from '@test/interactions';
+import { finishSession, renderSession } from '@test/sessionDriver';
+
+async function saveRelaxedSession() {
+  jest.useFakeTimers({ now: new Date(2027, 0, 9, 12) });
+  await renderSession();
+  await finishSession();
+  await pressControl('radio', 'Relaxed');
+  await pressButton('Save');
+}
+
+it("check 7: a session saved with feeling 4 is in Profile's history, and home shows today's date", async () => {
+  await saveRelaxedSession();
+  expect(screen.getByText('Last session: Jan 9')).toBeOnTheScreen();
+
+  await openTab('Profile');
+
+  expect(screen.getByRole('button', { name: /^Forehead Unwind/ })).toHaveTextContent(
+    /Jan 9 · Hands · Relaxed/,
+  );
+});
+
+it('check 8: after that log is deleted, home shows "No sessions yet"', async () => {
+  await saveRelaxedSession();
+  await openTab('Profile');
+
+  await pressButton(/^Forehead Unwind/);
+  await pressButton('Delete session');
+  await pressButton('Delete');
+  await openTab('Routines');
+
+  expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+});
