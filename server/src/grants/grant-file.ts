@@ -15,7 +15,7 @@ interface Header {
   readonly columnNames: readonly string[];
 }
 
-export class GrantFileError extends Error {
+class GrantFileError extends Error {
   override readonly name = 'GrantFileError';
 
   constructor(errors: readonly string[]) {
