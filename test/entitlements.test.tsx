@@ -9,12 +9,12 @@ import { setAppState } from './appState';
 import { advanceTime, openTab, pressButton } from './interactions';
 import { installFakeNetwork, setNetworkConnected } from './network';
 import { renderApp } from './renderApp';
+import { openSession } from './sessionDriver';
 import {
   PAYWALL_HEADLINE,
-  pressStartSession,
   seedEntitlementCache,
   SUBSCRIBE_YEARLY_LABEL,
-} from './subscriptionFlows';
+} from './subscriptionFixtures';
 
 const EXPIRY_DELAY_MS = 5000;
 
@@ -45,21 +45,21 @@ describe('starting a session', () => {
     ['permission last', { userType: 'retained' }, 'Allow camera'],
   ] as const)('checks %s', async (_, options, expectedText) => {
     await renderApp(options);
-    await pressStartSession();
+    await openSession();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('refreshes first, so a refunded subscription opens the Paywall', async () => {
     const { billing } = await renderApp({ userType: 'subscriber' });
     billing.setRecords([]);
-    await pressStartSession();
+    await openSession();
     expect(screen.getByText(PAYWALL_HEADLINE)).toBeVisible();
   });
 
   it('starts from a valid cache after 2 s when the store is slow', async () => {
     const { billing } = await renderApp({ userType: 'subscriber', cameraPermission: 'granted' });
     billing.setMode('slow');
-    await pressStartSession();
+    await openSession();
     expect(querySessionScreen()).toBeNull();
     await advanceTime(2000);
     expect(querySessionScreen()).toBeVisible();
@@ -67,7 +67,7 @@ describe('starting a session', () => {
 
   it('does not navigate after the user has left the screen', async () => {
     await renderApp({ billingMode: 'slow' });
-    await pressStartSession();
+    await openSession();
     await pressButton('Back');
     await advanceTime(2000);
     expect(screen.queryByText(PAYWALL_HEADLINE)).toBeNull();
@@ -89,7 +89,7 @@ describe('entitlement cache', () => {
     await renderApp({ userType: 'subscriber' });
     await screen.unmountAsync();
     await renderApp({ billingMode: 'unavailable', cameraPermission: 'granted' });
-    await pressStartSession();
+    await openSession();
     expect(querySessionScreen()).toBeVisible();
   });
 
@@ -132,7 +132,7 @@ describe('stale cache', () => {
   async function renderConfirmation(userType: 'subscriber' | 'expired') {
     await seedEntitlementCache([createPurchaseRecord('yearly')], 8);
     const { billing } = await renderApp({ userType, billingMode: 'unavailable' });
-    await pressStartSession();
+    await openSession();
     return billing;
   }
 
@@ -160,7 +160,7 @@ describe('stale cache', () => {
 describe('subscription expiry', () => {
   it('does not interrupt a running session', async () => {
     await renderWithExpiringSubscription();
-    await pressStartSession();
+    await openSession();
     await advanceTime(EXPIRY_DELAY_MS);
     expect(querySessionScreen()).toBeVisible();
   });
@@ -168,7 +168,7 @@ describe('subscription expiry', () => {
   it('applies at the next start even when no timer has fired', async () => {
     await renderWithExpiringSubscription();
     jest.setSystemTime(Date.now() + EXPIRY_DELAY_MS);
-    await pressStartSession();
+    await openSession();
     expect(screen.getByRole('heading', { name: 'Confirm your purchase' })).toBeVisible();
   });
 

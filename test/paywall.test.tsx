@@ -4,18 +4,19 @@ import { PRODUCT_IDS } from '@/config/products';
 import { createPurchaseRecord, SLOW_BILLING_DELAY_MS } from '@dev/billing.fake';
 
 import { setAppState } from './appState';
-import { advanceTime, pressButton, pressControl } from './interactions';
+import { advanceTime, openTab, pressButton, pressControl } from './interactions';
 import { installFakeNetwork, setNetworkConnected } from './network';
 import { renderApp } from './renderApp';
+import { openSession } from './sessionDriver';
 import { failNextStorageWrite } from './storageFailures';
-import { PAYWALL_HEADLINE, pressStartSession, SUBSCRIBE_YEARLY_LABEL } from './subscriptionFlows';
+import { PAYWALL_HEADLINE, SUBSCRIBE_YEARLY_LABEL } from './subscriptionFixtures';
 
 const SUCCESS_TITLE = 'You’re subscribed';
 const UNAVAILABLE_TITLE = 'Store unavailable, try again';
 
 async function renderPaywall(options?: Parameters<typeof renderApp>[0]) {
   const fakes = await renderApp({ cameraPermission: 'granted', ...options });
-  await pressStartSession();
+  await openSession();
   await advanceTime(0);
   return fakes;
 }
@@ -105,6 +106,16 @@ describe('purchase', () => {
     await pressButton('Continue');
     expect(screen.getByRole('button', { name: 'End session' })).toBeVisible();
     expect(screen.queryByText(SUCCESS_TITLE, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('continues to the acupoint of a locked map card', async () => {
+    await renderApp();
+    await openTab('Acupoints');
+    await pressControl('radio', 'Map');
+    await pressButton(/BL2, locked/);
+    await pressButton(SUBSCRIBE_YEARLY_LABEL);
+    await pressButton('Continue');
+    expect(screen.getByRole('heading', { name: /Cuanzhu/ })).toBeVisible();
   });
 
   it('buys once on a double tap', async () => {

@@ -6,7 +6,7 @@ import { createPurchaseRecord } from '@dev/billing.fake';
 
 import { advanceTime, openTab, pressButton } from './interactions';
 import { renderApp } from './renderApp';
-import { seedEntitlementCache, SUBSCRIBE_YEARLY_LABEL } from './subscriptionFlows';
+import { seedEntitlementCache, SUBSCRIBE_YEARLY_LABEL } from './subscriptionFixtures';
 
 const expiresAt = new Date(2099, 0, 2).toISOString();
 const yearly = { ...createPurchaseRecord('yearly'), expiresAt };

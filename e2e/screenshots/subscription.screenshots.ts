@@ -60,6 +60,14 @@ for (const [variantName, options] of Object.entries(OFFER_VARIANTS)) {
   });
 }
 
+test('paywall for a locked acupoint', async ({ page, app }) => {
+  await app.launchApp();
+  await app.openTab('Acupoints');
+  await page.getByRole('radio', { name: app.t('acupoints.views.map') }).click();
+  await app.pressButton(/BL2/);
+  await app.captureScreen('paywall-map');
+});
+
 test('stale cache', async ({ page, app }) => {
   const cache = {
     records: [createPurchaseRecord('yearly')],

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/renderApp';
-import { PAYWALL_HEADLINE, pressStartSession } from '@test/subscriptionFlows';
+import { openSession } from '@test/sessionDriver';
+import { PAYWALL_HEADLINE } from '@test/subscriptionFixtures';
 
 it('check 3: Start guided session opens the Paywall for a free user', async () => {
   await renderApp({ userType: 'free' });
-  await pressStartSession();
+  await openSession();
 
   expect(screen.getByRole('heading', { name: PAYWALL_HEADLINE })).toBeVisible();
   expect(screen.getByRole('radio', { name: /Yearly/ })).toHaveTextContent(/\$29\.99/);

@@ -3,15 +3,8 @@ import dayjs from 'dayjs';
 import type { EntitlementRecord } from '@/domain/entitlementRecord';
 import { storedEntitlementCache } from '@/storage/entitlementCache';
 
-import { pressButton } from './interactions';
-
 export const PAYWALL_HEADLINE = 'See every stroke on your own face';
 export const SUBSCRIBE_YEARLY_LABEL = 'Subscribe for $29.99 a year';
-
-export async function pressStartSession() {
-  await pressButton(/Jaw Unwind/);
-  await pressButton(/Start guided session/);
-}
 
 export async function seedEntitlementCache(records: EntitlementRecord[], ageDays: number) {
   const checkedAt = dayjs().subtract(ageDays, 'day').toISOString();
