@@ -104,7 +104,7 @@ describe('feedback form', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 
     typeNote('😌'.repeat(501));
-    expect(screen.getByText('Keep it to 500 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('Shorten your note.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 

@@ -1,5 +1,6 @@
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
@@ -28,9 +29,13 @@ export function NavigationBar({
   const navigation = useRootNavigation();
   const { t } = useTranslation();
   const isScrolled = use(IsScrolledContext);
+  const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.bar, isFloating && [styles.floating, isScrolled && styles.opaque]]}>
+    <View style={[styles.bar, isFloating && styles.floating]}>
+      {isFloating && isScrolled && (
+        <View style={[StyleSheet.absoluteFill, styles.background, { top: -insets.top }]} />
+      )}
       <View style={styles.slot}>
         {exitButton === 'back' && (
           <IconButton
@@ -67,11 +72,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   floating: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  opaque: {
+  background: {
     borderBottomWidth: 1,
     borderBottomColor: colors.inputBorder,
     backgroundColor: colors.backgroundStart,
-    pointerEvents: 'auto',
   },
   slot: { minWidth: sizes.touchTarget },
   title: { flex: 1 },

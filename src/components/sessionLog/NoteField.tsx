@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
@@ -20,19 +20,22 @@ interface NoteFieldProps {
 
 export function NoteField({ initialNote, noteLength, onChange }: NoteFieldProps): ReactNode {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   const isTooLong = noteLength > MAX_NOTE_LENGTH;
-  const errorMessage = isTooLong
-    ? t('feedback.note.tooLong', { maxLength: MAX_NOTE_LENGTH })
-    : undefined;
+  const errorMessage = isTooLong ? t('feedback.note.tooLong') : undefined;
   useAnnouncement(errorMessage);
 
   return (
-    <View style={[styles.field, isTooLong && styles.invalidField]}>
+    <View
+      style={[styles.field, isFocused && styles.focusedField, isTooLong && styles.invalidField]}
+    >
       {/* No `value` and no `maxLength`: either can interrupt IME composition on iOS. */}
       <TextInput
         aria-label={t('feedback.note.label')}
         defaultValue={initialNote}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         multiline
         placeholder={t('feedback.note.placeholder')}
         placeholderTextColor={colors.textSecondary}
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.input,
   },
+  focusedField: { borderColor: colors.accent },
   invalidField: { borderColor: colors.rose },
   input: {
     ...typography.body,
@@ -67,7 +71,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
-    borderRadius: radii.input,
+    // The field's border indicates focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: colors.textPrimary,
     textAlignVertical: 'top',
   },

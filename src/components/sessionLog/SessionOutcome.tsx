@@ -50,11 +50,10 @@ export function SessionOutcome({ log }: { log: SessionLog }): ReactNode {
 
 const styles = StyleSheet.create({
   outcome: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.xs,
   },
   ring: { marginBottom: spacing.sm },
 });

@@ -13,7 +13,7 @@ export const feedback = {
   note: {
     label: 'Note',
     placeholder: 'Add a note (optional)',
-    tooLong: 'Keep it to %{maxLength} characters.',
+    tooLong: 'Shorten your note.',
   },
   skip: 'Skip',
   leaveWithoutSaving: 'Leave without saving',

@@ -9,7 +9,7 @@ export const feedback: Translations['feedback'] = {
   note: {
     label: '备注',
     placeholder: '写点备注（选填）',
-    tooLong: '请删减到 %{maxLength} 字以内。',
+    tooLong: '字数超出，请删减。',
   },
   skip: '跳过',
   leaveWithoutSaving: '不保存并离开',

@@ -6,7 +6,7 @@ export const safety: Translations['safety'] = {
   sections: { beforeStart: '开始之前', everyTime: '每次都要注意', warningSigns: '留意身体的信号' },
   injections: {
     title: '注射过肉毒毒素或填充剂',
-    advice: '至少等待 2 周，并咨询为你注射的医生。',
+    advice: '至少等待 2 周，并咨询注射医生。',
   },
   bleeding: {
     title: '服用抗凝药、有出血性疾病或血栓史',
