@@ -35,7 +35,7 @@ export async function openSession() {
 }
 
 /** Goes from Routines to the start of the first countdown. */
-export async function startSession() {
+async function startSession() {
   await openSession();
   await advanceTime(POSITIONING_MS);
 }

@@ -15,10 +15,10 @@ import { StepPanel } from './StepPanel';
 const CONTROL_SIZE = 56;
 const PRIMARY_CONTROL_SIZE = 68;
 
-// From the first line of text down, the scrim keeps a 4.5:1 contrast over a white camera image.
+// Keeps the text legible over a bright camera image.
 const SCRIM_STOPS: readonly GradientStop[] = [
   { offset: 0, color: 'backgroundEnd', opacity: 0 },
-  { offset: 0.18, color: 'backgroundEnd', opacity: 0.72 },
+  { offset: 0.16, color: 'backgroundEnd', opacity: 0.72 },
   { offset: 0.55, color: 'backgroundEnd', opacity: 0.96 },
 ];
 
@@ -70,8 +70,8 @@ export function SessionFooter({
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
-  scrim: { top: -44 },
+  footer: { gap: spacing.sm, paddingTop: spacing.xl },
+  scrim: { top: -spacing.sm },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

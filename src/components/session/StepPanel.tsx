@@ -17,7 +17,7 @@ import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { Translate } from '@/i18n/translator';
 
 import { PacingRing } from './PacingRing';
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './sessionLayout';
+import { useIsCompactLayout } from './sessionLayout';
 import { StepText } from './StepText';
 
 const RING_SIZE = 68;
