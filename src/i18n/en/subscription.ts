@@ -5,7 +5,7 @@ export const subscription = {
     fullMap: 'Find every acupoint on your own\u00A0face',
   },
   benefits: {
-    guided: 'Face-tracked guidance for all %{routineCount} routines',
+    guided: 'Face-tracked guidance for all\u00A0%{routineCount}\u00A0routines',
     fullMap: 'The full map of %{acupointCount} acupoints',
   },
   plans: {

@@ -15,7 +15,7 @@ export const subscription: Translations['subscription'] = {
     monthly: { title: '连续包月', billing: '每月自动续订', subscribe: '以每月 %{price} 订阅' },
   },
   renewalTerms:
-    '两种方案权益相同，均会自动续订，直至你取消。订阅不会提高 %{favoriteLimit} 个收藏的上限。Plus 永久版已停售，已购权益继续有效。',
+    '两种方案权益相同，均会自动续订，直至你取消。订阅不会提高 %{favoriteLimit} 个收藏的上限。Plus 永久版已停售，已购权益不变。',
   restore: '恢复购买',
   terms: '使用条款',
   privacy: '隐私政策',
@@ -46,7 +46,7 @@ export const subscription: Translations['subscription'] = {
   },
   confirmation: {
     title: '请确认你的购买',
-    message: '请联网一次，以便向商店核实。此操作不会产生费用。',
+    message: '请联网一次，以便向商店核实。\n此操作不会产生费用。',
   },
   status: {
     sources: {
