@@ -38,8 +38,7 @@ export default defineConfig({
       command: 'npm run dev:server',
       url: 'http://localhost:3000/health',
       reuseExistingServer: true,
-      // The first start may compile better-sqlite3.
-      timeout: 600_000,
+      timeout: 180_000,
     },
     {
       command: `npm run dev:app -- --port ${PREVIEW_PORT}`,

@@ -1,6 +1,6 @@
 import { concurrently } from 'concurrently';
 
-// Quitting Expo stops the server, but a server that fails to install or start leaves the app
+// Quitting Expo stops the server, but a server that fails to start leaves the app
 // running. The CLI of concurrently cannot express this condition.
 const { result } = concurrently(['npm:dev:server', 'npm:dev:app'], {
   raw: true,
