@@ -20,8 +20,8 @@ export const BILLING_MODES = [
   'cancelled',
   'pending',
 ] as const;
-export type UserType = (typeof USER_TYPES)[number];
-export type BillingMode = (typeof BILLING_MODES)[number];
+type UserType = (typeof USER_TYPES)[number];
+type BillingMode = (typeof BILLING_MODES)[number];
 
 export const SLOW_BILLING_DELAY_MS = 10_000;
 
