@@ -12,7 +12,7 @@ function scrollToText(page: Page, text: string) {
 test('routines without a log', async ({ page, app }) => {
   await app.launchApp();
   await app.captureScreen('routines');
-  await scrollToText(page, app.t('routines.scenarios.evening.title'));
+  await scrollToText(page, app.t('routines.scenarios.evening.description'));
   await app.captureScreen('routines-end');
 });
 

@@ -6,7 +6,7 @@ import type { Method } from './methods';
 import type { ScenarioId } from './scenarioIds';
 
 export const PHASES = ['warmup', 'care', 'acupressure'] as const;
-export type Phase = (typeof PHASES)[number];
+type Phase = (typeof PHASES)[number];
 
 const STEP_COUNTDOWN_SECONDS = 6;
 const OTHER_SIDE_COUNTDOWN_SECONDS = 3;

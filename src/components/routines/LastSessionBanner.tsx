@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,8 +7,10 @@ import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
 import { getScenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
+import { getShortDateFormat } from '@/domain/calendar';
 import { getLogDate } from '@/domain/sessionLog';
 import { useSessionLogs } from '@/hooks/useSessionLogs';
+import { useToday } from '@/hooks/useToday';
 
 import { RepeatButton } from './RepeatButton';
 
@@ -39,6 +40,7 @@ function Banner({ title, subtitle, action }: BannerProps): ReactNode {
 export function LastSessionBanner(): ReactNode {
   const { t, formatDate } = useTranslation();
   const [lastLog] = useSessionLogs();
+  const today = useToday();
 
   if (!lastLog) {
     return (
@@ -51,7 +53,7 @@ export function LastSessionBanner(): ReactNode {
 
   const { scenarioId, method } = lastLog;
   const logDate = getLogDate(lastLog);
-  const dateFormat = dayjs().isSame(logDate, 'year') ? 'monthDay' : 'date';
+  const dateFormat = getShortDateFormat(logDate, today);
 
   return (
     <Banner

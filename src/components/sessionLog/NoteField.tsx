@@ -9,7 +9,7 @@ import { MAX_NOTE_LENGTH } from '@/domain/sessionLog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** Fixed, so that a long note scrolls inside the field and does not grow under the keyboard. */
-const INPUT_HEIGHT = 80;
+const INPUT_HEIGHT = 72;
 
 interface NoteFieldProps {
   initialNote: string;
@@ -69,8 +69,8 @@ const styles = StyleSheet.create({
     ...typography.body,
     height: INPUT_HEIGHT,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    marginTop: spacing.md,
+    paddingTop: 0,
     // The field's border indicates focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
