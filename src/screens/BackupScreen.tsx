@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ExportCard } from '@/components/backup/ExportCard';
 import { ImportCard } from '@/components/backup/ImportCard';
+import { ImportRejection } from '@/components/backup/ImportRejection';
 import { ImportReview } from '@/components/backup/ImportReview';
 import { NavigationBar } from '@/components/common/NavigationBar';
 import { Screen } from '@/components/common/Screen';
@@ -12,11 +13,12 @@ import { usePreviewImport } from '@/hooks/useBackup';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
-  const previewMutation = usePreviewImport();
+  const { data: preview, error, isPending, mutate: chooseFile, reset } = usePreviewImport();
 
-  // Not a Sheet: iOS cannot present one while the file picker is closing.
-  if (previewMutation.data) {
-    return <ImportReview preview={previewMutation.data} onCancel={previewMutation.reset} />;
+  // These are not Sheets, because iOS cannot present one while the file picker is closing.
+  if (preview) return <ImportReview preview={preview} onCancel={reset} />;
+  if (error) {
+    return <ImportRejection error={error} onChooseFile={() => chooseFile()} onCancel={reset} />;
   }
 
   return (
@@ -27,11 +29,7 @@ export function BackupScreen(): ReactNode {
         message={t('backup.introduction')}
       />
       <ExportCard />
-      <ImportCard
-        isReading={previewMutation.isPending}
-        error={previewMutation.error}
-        onChooseFile={() => previewMutation.mutate()}
-      />
+      <ImportCard isReading={isPending} onChooseFile={() => chooseFile()} />
       <Text variant="caption" align="center">
         {t('backup.purchasesNote')}
       </Text>

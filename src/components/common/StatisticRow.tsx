@@ -25,5 +25,5 @@ export function StatisticRow({ statistics }: StatisticRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, columnGap: spacing.xs },
-  column: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
+  column: { flexGrow: 1, minWidth: '28%', alignItems: 'center' },
 });

@@ -37,6 +37,7 @@ export const backup = {
       'We couldn’t check your purchases. If you have unlimited favorites, import this file again when you’re online.',
   },
   entries: { sessionLogs: 'Session %{number}', favorites: 'Favorite %{number}' },
+  rejectionTitle: 'Can’t import this file',
   rejection: '%{cause} Nothing was changed.',
   errors: {
     unreadable: 'This file couldn’t be opened. Save it to this phone, then choose it again.',

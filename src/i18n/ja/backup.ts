@@ -21,23 +21,23 @@ export const backup: Translations['backup'] = {
     action: 'ファイルを選ぶ',
     confirm: '読み込む',
     succeeded: '読み込み完了',
-    added: '%{entries}を追加しました。',
-    failed:
-      '読み込みを完了できませんでした。データは失われていません。空き容量を増やしてお試しください。',
+    added: '%{entries}を\n追加しました。',
+    failed: '完了できませんでした。データは失われていません。空き容量を増やしてお試しください。',
   },
   preview: {
     title: '読み込む内容の確認',
     nothingNewTitle: '追加はありません',
     exportedOn: '%{date}のバックアップ',
     newSessions: '新しい記録 %{count}件',
-    dateRange: '%{firstDate}〜%{lastDate}',
+    dateRange: '%{firstDate}から\n%{lastDate}まで',
     newFavorites: '新しいお気に入り %{count}件',
-    existing: '端末にすでにある%{entries}は、そのまま残ります。',
+    existing: '端末にある%{entries}は、そのまま残ります。',
     overLimit: 'お気に入りは%{limit}件までのため、%{count}件は読み込みの対象外です。',
     purchasesUnconfirmed:
       '購入内容を確認できませんでした。お気に入りが無制限の方は、オンラインでもう一度このファイルを読み込んでください。',
   },
   entries: { sessionLogs: '%{number}件目の記録', favorites: '%{number}件目のお気に入り' },
+  rejectionTitle: '読み込めません',
   rejection: '%{cause}端末のデータは変更されていません。',
   errors: {
     unreadable: 'ファイルを開けませんでした。端末に保存してから、もう一度選んでください。',
