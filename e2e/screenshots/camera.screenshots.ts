@@ -29,3 +29,18 @@ test('camera error', async ({ page, app }) => {
   await expect(page.getByText(app.t('camera.error.title'))).toBeVisible();
   await app.captureScreen('camera-error');
 });
+
+for (const [name, trackerMode, messageKey] of [
+  ['permission-acupoint', 'replay', 'camera.permission.FindAcupoint.message'],
+  ['camera-unsupported-acupoint', 'unsupported', 'camera.unsupported.FindAcupoint.message'],
+] as const) {
+  test(name, async ({ page, app }) => {
+    await app.launchApp({ trackerMode });
+    await app.openTab('Acupoints');
+    await page.getByRole('searchbox').fill('LI20');
+    await page.getByRole('button', { name: ', LI20, ' }).click();
+    await app.pressButton(app.t('acupoints.detail.find'));
+    await expect(page.getByText(app.t(messageKey))).toBeVisible();
+    await app.captureScreen(name);
+  });
+}
