@@ -48,6 +48,11 @@ test('history and session log', async ({ page, app }) => {
   await app.pressButton(new RegExp(`^${app.t('common.back')}$`));
   await app.pressButton(app.t('routines.scenarios.jaw.title'));
   await app.captureScreen('session-log');
+  await page.getByRole('textbox').fill('🌿');
+  await app.captureScreen('session-log-end');
+  await app.pressButton(new RegExp(`^${app.t('common.back')}$`));
+  await app.captureScreen('session-log-discard');
+  await app.pressButton(app.t('feedback.discard.cancel'));
   await app.pressButton(app.t('profile.log.delete'));
   await app.captureScreen('session-log-delete');
   await failStorageWrites(page);

@@ -5,7 +5,7 @@ import { LEGAL_SECTION_KEYS } from '@/content/legalSections';
 import { createPurchaseRecord } from '@dev/billing.fake';
 import type { LaunchOptions } from '@dev/launchOptions';
 
-import { type AppDriver, test } from '../fixtures';
+import { type AppDriver, test, VERIFY_PATH } from '../fixtures';
 
 async function openPaywall(app: AppDriver, options?: LaunchOptions) {
   await app.launchApp(options);
@@ -48,7 +48,6 @@ test('paywall with billingMode slow', async ({ page, app }) => {
 
 const OFFER_VARIANTS: Record<string, LaunchOptions> = {
   unavailable: { billingMode: 'unavailable' },
-  lifetime: { userType: 'lifetime' },
   unsupported: { trackerMode: 'unsupported' },
 };
 
@@ -59,6 +58,18 @@ for (const [variantName, options] of Object.entries(OFFER_VARIANTS)) {
     await app.captureScreen(`paywall-${variantName}`);
   });
 }
+
+test('paywall after restoring a retained grant', async ({ page, app }) => {
+  await openPaywall(app, { userType: 'lifetime' });
+  await expect(page.getByText(app.t('subscription.lifetimeNote.title'))).toBeVisible();
+  await app.captureScreen('paywall-lifetime');
+  const grants = [{ guided: true, unlimitedFavorites: false, expiresAt: null }];
+  const result = { status: 'active', source: 'lifetime', expiresAt: null, grants };
+  await page.route(`**${VERIFY_PATH}`, (route) => route.fulfill({ json: { results: [result] } }));
+  await app.pressButton(app.t('subscription.restore'));
+  await expect(page.getByRole('button', { name: app.t('common.continue') })).toBeVisible();
+  await app.captureScreen('paywall-restored');
+});
 
 test('paywall for a locked acupoint', async ({ page, app }) => {
   await app.launchApp();
@@ -97,6 +108,24 @@ for (const userType of ['free', 'subscriber', 'lifetime', 'retained'] as const) 
     await app.captureScreen(`profile-restore-${userType}`);
   });
 }
+
+test('status with lifetime and a monthly subscription', async ({ page, app }) => {
+  await app.launchApp({ userType: 'lifetime' });
+  await app.openTab('Profile');
+  await app.pressButton(app.t('subscription.status.prompts.upgrade.action'));
+  await page.getByRole('radio', { name: app.t('subscription.plans.monthly.title') }).click();
+  await app.pressButton(app.t('subscription.plans.monthly.subscribe', { price: '$4.99' }));
+  await app.pressButton(app.t('common.done'));
+  await app.captureScreen('profile-status-combined');
+});
+
+test('restore with billingMode slow', async ({ page, app }) => {
+  await app.launchApp({ billingMode: 'slow' });
+  await app.openTab('Profile');
+  await app.pressButton(app.t('subscription.restore'));
+  await page.getByText(app.t('subscription.slowStore')).scrollIntoViewIfNeeded();
+  await app.captureScreen('profile-restore-slow');
+});
 
 for (const documentId of ['disclaimer', 'privacy', 'terms'] as const) {
   test(`legal document ${documentId}`, async ({ page, app }) => {
