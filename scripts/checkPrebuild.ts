@@ -90,6 +90,13 @@ function checkPrivacyManifest(appDirectory: string): void {
   assert.match(manifest, /<key>NSPrivacyTracking<\/key>\s*<false\/>/);
 }
 
+function checkDisplaySettings(appDirectory: string): void {
+  const infoPlist = readFileSync(path.join(appDirectory, 'Info.plist'), 'utf8');
+  // An unregistered icon font loads only after the first screen has rendered without icons.
+  assert.match(infoPlist, /<key>UIAppFonts<\/key>\s*<array>\s*<string>Ionicons\.ttf</);
+  assert.match(infoPlist, /<key>CADisableMinimumFrameDurationOnPhone<\/key>\s*<false\/>/);
+}
+
 // checkBundles.ts measures bytecode without debug information, which requires this setting.
 function checkSourceMapSetting(appDirectory: string): void {
   const project = readFileSync(`${appDirectory}.xcodeproj/project.pbxproj`, 'utf8');
@@ -124,6 +131,7 @@ checkStorageLimit(path.join(projectDirectory, 'android/gradle.properties'));
 checkIosPermissions(iosAppDirectory);
 checkCameraPrompts(iosAppDirectory);
 checkPrivacyManifest(iosAppDirectory);
+checkDisplaySettings(iosAppDirectory);
 checkSourceMapSetting(iosAppDirectory);
 checkAutolinking('apple');
 checkAutolinking('android');
