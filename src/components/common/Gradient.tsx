@@ -1,6 +1,6 @@
 import { type ReactNode, useId } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
+import type { ViewProps } from 'react-native';
+import { Defs, LinearGradient, RadialGradient, Rect, type RectProps, Stop } from 'react-native-svg';
 
 import { type ColorName, colors } from '@/config/theme';
 
@@ -21,18 +21,21 @@ export interface GradientStop {
 interface GradientProps {
   direction: 'vertical' | 'diagonal' | 'radial';
   stops: readonly GradientStop[];
-  style?: StyleProp<ViewStyle>;
 }
 
-/** Fills its parent. */
-export function Gradient({ direction, stops, style }: GradientProps): ReactNode {
+/** Must be a descendant of an Svg, which it fills unless `y` or `height` is set. */
+export function GradientRect({
+  direction,
+  stops,
+  ...rectProps
+}: GradientProps & Pick<RectProps, 'y' | 'height'>): ReactNode {
   const gradientId = useId();
   const stopElements = stops.map(({ offset, color, opacity = 1 }) => (
     <Stop key={offset} offset={offset} stopColor={colors[color]} stopOpacity={opacity} />
   ));
 
   return (
-    <SvgLayer style={style}>
+    <>
       <Defs>
         {direction === 'radial' ? (
           <RadialGradient id={gradientId}>{stopElements}</RadialGradient>
@@ -42,7 +45,19 @@ export function Gradient({ direction, stops, style }: GradientProps): ReactNode 
           </LinearGradient>
         )}
       </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      <Rect width="100%" height="100%" {...rectProps} fill={`url(#${gradientId})`} />
+    </>
+  );
+}
+
+/** Fills its parent. */
+export function Gradient({
+  style,
+  ...gradientProps
+}: GradientProps & Pick<ViewProps, 'style'>): ReactNode {
+  return (
+    <SvgLayer style={style}>
+      <GradientRect {...gradientProps} />
     </SvgLayer>
   );
 }

@@ -2,13 +2,23 @@ import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
+import { BackgroundFade } from './Background';
 import { IconButton } from './IconButton';
 import { IsScrolledContext } from './IsScrolledContext';
+import type { MaskStop } from './MaskedSvgLayer';
 import { Text } from './Text';
+
+/** The bar does not scroll, so its title grows less than other text. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
+const BACKGROUND_STOPS: readonly MaskStop[] = [
+  { offset: 0.75, opacity: 1 },
+  { offset: 1, opacity: 0 },
+];
 
 interface NavigationBarProps {
   title?: string;
@@ -34,7 +44,7 @@ export function NavigationBar({
   return (
     <View style={[styles.bar, isFloating && styles.floating]}>
       {isFloating && isScrolled && (
-        <View style={[StyleSheet.absoluteFill, styles.background, { top: -insets.top }]} />
+        <BackgroundFade screenY={insets.top} stops={BACKGROUND_STOPS} style={styles.background} />
       )}
       <View style={styles.slot}>
         {exitButton === 'back' && (
@@ -46,7 +56,13 @@ export function NavigationBar({
         )}
       </View>
       {title !== undefined && (!isFloating || isScrolled) && (
-        <Text role="heading" variant="button" align="center" style={styles.title}>
+        <Text
+          role="heading"
+          variant="button"
+          align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}
@@ -72,11 +88,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   floating: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  background: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.inputBorder,
-    backgroundColor: colors.backgroundStart,
-  },
+  background: { bottom: -spacing.md },
   slot: { minWidth: sizes.touchTarget },
   title: { flex: 1 },
 });

@@ -1,10 +1,17 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useId } from 'react';
-import { Defs, Image as SvgImage, LinearGradient, Mask, Rect, Stop } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Image as SvgImage } from 'react-native-svg';
 
-import { SvgLayer } from '@/components/common/SvgLayer';
+import { MaskedSvgLayer, type MaskStop } from '@/components/common/MaskedSvgLayer';
 import type { DiagramFrame } from '@/face/diagram';
 import faceImage from '@assets/images/face.webp';
+
+const FADE_STOPS: readonly MaskStop[] = [
+  { offset: 0, opacity: 0 },
+  { offset: 0.12, opacity: 1 },
+  { offset: 0.86, opacity: 1 },
+  { offset: 1, opacity: 0 },
+];
 
 interface FaceImageProps {
   frame: DiagramFrame;
@@ -22,23 +29,9 @@ export function FaceImage({ frame: { x, y, width, height } }: FaceImageProps): R
 
 /** Fades into any background at the top and bottom of its parent; expo-image has no alpha mask. */
 export function FadedFaceImage({ frame }: FaceImageProps): ReactNode {
-  const gradientId = useId();
-  const maskId = useId();
-
   return (
-    <SvgLayer>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset={0} stopColor="white" stopOpacity={0} />
-          <Stop offset={0.12} stopColor="white" />
-          <Stop offset={0.86} stopColor="white" />
-          <Stop offset={1} stopColor="white" stopOpacity={0} />
-        </LinearGradient>
-        <Mask id={maskId} maskUnits="userSpaceOnUse">
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Mask>
-      </Defs>
-      <SvgImage {...frame} href={faceImage} mask={`url(#${maskId})`} />
-    </SvgLayer>
+    <MaskedSvgLayer stops={FADE_STOPS}>
+      <SvgImage {...frame} href={faceImage} />
+    </MaskedSvgLayer>
   );
 }
