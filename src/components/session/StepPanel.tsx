@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing, type Tone } from '@/config/theme';
+import { typography } from '@/config/typography';
 import { isOtherSide } from '@/content/routineStep';
 import { useTranslation } from '@/context/LocaleProvider';
 import {
@@ -17,11 +18,12 @@ import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { Translate } from '@/i18n/translator';
 
 import { PacingRing } from './PacingRing';
-import { useIsCompactLayout } from './sessionLayout';
-import { StepText } from './StepText';
+import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './sessionLayout';
 
 const RING_SIZE = 68;
-const COMPACT_RING_SIZE = 56;
+const COMPACT_RING_SIZE = 52;
+/** Fits the longest instruction at 320 pt, so that the panel's height is the same in every step. */
+const INSTRUCTION_LINE_COUNT = 2;
 
 function formatCounter(state: SessionState, t: Translate): string {
   const step = getCurrentStep(state);
@@ -44,8 +46,7 @@ function formatAnnouncement(state: SessionState, t: Translate): string {
 function StepCounter({ state, tone }: { state: SessionState; tone: Tone }): ReactNode {
   const { t } = useTranslation();
   const pressAction = getPressAction(state);
-  // A fixed size keeps the counter and the badge on one line at 320 pt.
-  const textProps = { variant: 'heading', allowFontScaling: false } as const;
+  const textProps = { variant: 'button', maxFontSizeMultiplier: MAX_CAMERA_FONT_SCALE } as const;
 
   return (
     <View style={styles.counter}>
@@ -72,39 +73,54 @@ interface StepPanelProps {
 export function StepPanel({ state, progress }: StepPanelProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const { steps, stepIndex } = state;
-  const tone = getCurrentStep(state).acupointId === null ? 'accent' : 'jade';
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CAMERA_FONT_SCALE);
+  const step = getCurrentStep(state);
+  const tone = step.acupointId === null ? 'accent' : 'jade';
+  const titleVariant = isCompact ? 'button' : 'heading';
+  const textHeight =
+    typography.button.lineHeight +
+    typography[titleVariant].lineHeight +
+    typography.bodyLarge.lineHeight * INSTRUCTION_LINE_COUNT;
   useAnnouncement(state.stage === 'guiding' ? formatAnnouncement(state, t) : undefined);
 
   return (
-    <View testID="step-panel" style={isCompact ? styles.compactPanel : styles.panel}>
-      <View style={styles.row}>
-        <PacingRing
-          size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}
-          tone={tone}
-          count={getCountdownNumber(state) ?? getRepNumber(state)}
-          progress={progress}
-        />
-        <View style={styles.text}>
-          <StepCounter state={state} tone={tone} />
-          <StepText
-            steps={steps}
-            stepIndex={stepIndex}
-            field="titleKey"
-            variant={isCompact ? 'button' : 'heading'}
-          />
-        </View>
+    <View
+      testID="step-panel"
+      style={[
+        styles.panel,
+        isCompact && styles.compactPanel,
+        { minHeight: textHeight * fontScale },
+      ]}
+    >
+      <PacingRing
+        size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}
+        tone={tone}
+        count={getCountdownNumber(state) ?? getRepNumber(state)}
+        progress={progress}
+      />
+      <View style={styles.text}>
+        <StepCounter state={state} tone={tone} />
+        <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
+          {t(step.titleKey)}
+        </Text>
+        <Text variant="bodyLarge" color="textPrimary" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
+          {t(step.instructionKey)}
+        </Text>
       </View>
-      <StepText steps={steps} stepIndex={stepIndex} field="instructionKey" variant="bodyLarge" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
-  compactPanel: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: 2 },
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  compactPanel: { gap: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  text: { flex: 1 },
   counter: { flexDirection: 'row', gap: spacing.sm },
   badge: { paddingHorizontal: spacing.md, borderRadius: radii.pill, backgroundColor: colors.track },
   pressBadge: { backgroundColor: colors.jade },
