@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -10,6 +10,7 @@ import { Gradient, type GradientStop } from '@/components/common/Gradient';
 import { FaceImage } from '@/components/face/FaceImage';
 import type { Size } from '@/face/point';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { FaceTracker } from '@/services/faceTracker';
 
 import { getHeadTransform, getRestingFrame } from './headMovement';
 
@@ -42,14 +43,17 @@ function MovingFace({ viewSize }: { viewSize: Size }): ReactNode {
   );
 }
 
-/** Fills its parent with the face diagram, moving as the fake tracker reports it. */
-export function ReplayFace(): ReactNode {
+/** Fills its parent with the moving face diagram, except while `faceTracker` has lost the face. */
+export function ReplayFace({ faceTracker }: { faceTracker?: FaceTracker }): ReactNode {
   const { size, onLayout } = useLayoutSize();
+  const [isFaceLost, setIsFaceLost] = useState(false);
+  useEffect(() => faceTracker?.onLost(() => setIsFaceLost(true)), [faceTracker]);
+  useEffect(() => faceTracker?.onFrame(() => setIsFaceLost(false)), [faceTracker]);
 
   return (
     <View aria-hidden onLayout={onLayout} style={StyleSheet.absoluteFill}>
       <Gradient direction="vertical" stops={BACKGROUND_STOPS} />
-      {size && <MovingFace viewSize={size} />}
+      {size && !isFaceLost && <MovingFace viewSize={size} />}
     </View>
   );
 }

@@ -1,11 +1,14 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import type { Camera, CameraPermission, CameraPreviewProps } from '@/services/camera';
+import type { FaceTracker } from '@/services/faceTracker';
 
 import { ReplayFace } from './ReplayFace';
 
 interface FakeCameraOptions {
   permission?: CameraPermission;
+  /** The preview shows no face while this tracker reports it lost. */
+  faceTracker?: FaceTracker;
 }
 
 interface FakeCamera extends Camera {
@@ -39,7 +42,7 @@ export function createFakeCamera(options: FakeCameraOptions = {}): FakeCamera {
     const handleMount = useEffectEvent(() => mountPreview(props));
     useEffect(() => handleMount(), []);
 
-    return <ReplayFace />;
+    return <ReplayFace faceTracker={options.faceTracker} />;
   }
 
   return {

@@ -18,8 +18,6 @@ export function createCameraServices({
   if (!trackerMode && !cameraPermission && nativeFaceTracker.supported()) {
     return { camera: createExpoCamera(), faceTracker: nativeFaceTracker };
   }
-  return {
-    camera: createFakeCamera({ permission: cameraPermission }),
-    faceTracker: createFakeFaceTracker({ mode: trackerMode }),
-  };
+  const faceTracker = createFakeFaceTracker({ mode: trackerMode });
+  return { camera: createFakeCamera({ permission: cameraPermission, faceTracker }), faceTracker };
 }
