@@ -9,6 +9,9 @@ import { DEVICES } from './devices';
 export const VERIFY_PATH = '/v1/entitlements/verify';
 
 const TRANSITION_DURATION_MS = 500;
+/** Hides Expo's Fast Refresh badge and error overlay. */
+const SCREENSHOT_STYLE =
+  '.__expo_fast_refresh, #error-overlay, #error-toast { display: none !important; }';
 
 export interface AppDriver {
   /** Translates into the language of the running project. */
@@ -20,6 +23,8 @@ export interface AppDriver {
   openTab: (tab: 'Routines' | 'Acupoints' | 'Favorites' | 'Profile') => Promise<void>;
   /** Writes screenshots/<language>-<width>/<name>.png. */
   captureScreen: (name: string) => Promise<void>;
+  /** Removes and returns the errors logged so far, for a test that causes them. */
+  takeErrorMessages: () => string[];
 }
 
 async function emulateSafeArea(page: Page) {
@@ -58,10 +63,12 @@ export const test = baseTest.extend<{ app: AppDriver }>({
         await pressButton(t('common.welcome.accept'));
       },
       openTab: (tab) => page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click(),
+      takeErrorMessages: () => errorMessages.splice(0),
       captureScreen: async (name) => {
         await page.waitForTimeout(TRANSITION_DURATION_MS);
         await page.screenshot({
           path: `screenshots/${language}-${String(viewport?.width)}/${name}.png`,
+          style: SCREENSHOT_STYLE,
         });
       },
     });

@@ -28,6 +28,7 @@ test('scenario detail', async ({ page, app }) => {
   await app.pressButton(app.t('routines.scenarios.cheeks.title'));
   await app.captureScreen('scenario-hands');
   await page.getByRole('radio', { name: app.t('routines.methods.tool') }).click();
+  await app.captureScreen('scenario-tool');
   await scrollToText(page, app.t('routines.toolGuide.notch.body'));
   await app.captureScreen('scenario-tool-guide');
   await app.pressButton(app.t('steps.tool.lowerCheek.leftTitle'));

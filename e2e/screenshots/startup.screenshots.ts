@@ -19,3 +19,18 @@ test('storage failure', async ({ page, app }) => {
   await expect(page.getByText(app.t('common.failures.storage.title'))).toBeVisible();
   await app.captureScreen('storage-failure');
 });
+
+test('error boundary', async ({ page, app }) => {
+  await page.goto('/');
+  await expect(page.getByText(app.t('common.welcome.tagline'))).toBeVisible();
+  // The greeting on Routines reads the hour while it renders.
+  await page.evaluate(() => {
+    Date.prototype.getHours = () => {
+      throw new Error('Clock is unavailable');
+    };
+  });
+  await app.pressButton(app.t('common.welcome.accept'));
+  await expect(page.getByText(app.t('common.failures.render.title'))).toBeVisible();
+  await app.captureScreen('render-failure');
+  expect(app.takeErrorMessages().join()).toContain('Clock is unavailable');
+});
