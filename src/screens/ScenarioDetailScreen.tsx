@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button';
 import { NavigationBar } from '@/components/common/NavigationBar';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Text } from '@/components/common/Text';
 import { METHOD_ICONS } from '@/components/routines/methodIcons';
 import { PreparationSection } from '@/components/routines/PreparationSection';
 import { ScenarioHero } from '@/components/routines/ScenarioHero';
@@ -50,9 +51,14 @@ export function ScenarioDetailScreen({ route }: RootScreenProps<'ScenarioDetail'
         selectedValue={method}
         onSelect={(value) => updateSettings({ method: value })}
       />
+      {method === 'tool' && (
+        <Text variant="caption" color="amber">
+          {t('session.toolSwitch.tool.handsInstead')}
+        </Text>
+      )}
       <PreparationSection items={getPreparation(scenarioId, method)} />
-      {method === 'tool' && <ToolGuideSection />}
       <StepList steps={steps} />
+      {method === 'tool' && <ToolGuideSection />}
     </Screen>
   );
 }
