@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -12,6 +12,8 @@ import { getElement } from '@/face/arrayElement';
 import type { TabParamList } from './routes';
 
 const MAX_LABEL_FONT_SCALE = 1.2;
+/** VoiceOver identifies tabs only inside a `tabbar`, a role that Android lacks. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** In the order of TabNavigator's screens. */
 const TABS: readonly { name: keyof TabParamList; icon: IconName; selectedIcon: IconName }[] = [
@@ -32,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={TAB_BAR_ROLE}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {TABS.map(({ name, icon, selectedIcon }, tabIndex) => {

@@ -6,11 +6,11 @@ import { Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 
+import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './cameraLayout';
+
 const OVAL_VIEW_BOX = '0 0 252 356';
 const OVAL_PATH =
   'M126 3C212 3 249 72 249 164C249 270 196 353 126 353C56 353 3 270 3 164C3 72 40 3 126 3Z';
-// The guide cannot scroll, so its text grows less than other text.
-const MAX_FONT_SCALE = 1.3;
 const DEFAULT_BOTTOM_INSET = 200;
 
 interface FaceGuideProps {
@@ -27,6 +27,7 @@ export function FaceGuide({
   bottomInset = DEFAULT_BOTTOM_INSET,
 }: FaceGuideProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.guide]}>
@@ -46,14 +47,18 @@ export function FaceGuide({
           </Svg>
         </View>
         <View accessible role="alert" style={styles.prompt}>
-          <Text variant="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant={isCompact ? 'button' : 'heading'}
+            align="center"
+            maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
+          >
             {title ?? t('camera.faceLost.title')}
           </Text>
           <Text
             variant="bodyLarge"
             color="amber"
             align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
           >
             {hint ?? t('camera.faceLost.hint')}
           </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/config/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -22,9 +23,11 @@ export function InfoRow({
   body,
   bodyVariant = 'body',
 }: InfoRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <View accessible style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Text variant="rowTitle">{title}</Text>
         <Text variant={bodyVariant} color="textBody">

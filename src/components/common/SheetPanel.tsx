@@ -14,6 +14,7 @@ export interface SheetPanelProps {
   tone?: Tone;
   title: string;
   message?: string;
+  messageVariant?: 'body' | 'bodyLarge';
   onClose: () => void;
   /** Options or buttons. One of them closes the sheet, since screen readers skip the backdrop. */
   children: ReactNode;
@@ -25,6 +26,7 @@ export function SheetPanel({
   tone,
   title,
   message,
+  messageVariant,
   onClose,
   children,
 }: SheetPanelProps): ReactNode {
@@ -48,7 +50,7 @@ export function SheetPanel({
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          {message !== undefined && <Text>{message}</Text>}
+          {message !== undefined && <Text variant={messageVariant}>{message}</Text>}
         </View>
         <View style={styles.group}>{children}</View>
       </SheetSurface>

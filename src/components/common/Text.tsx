@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, colors } from '@/config/theme';
 import { type TextVariant, typography } from '@/config/typography';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** Titles stop growing at this size, at which a long word still fits a 320 pt screen. */
 const MAX_FONT_SIZE = 40;
 

@@ -9,6 +9,7 @@ import { getScenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
 import { getShortDateFormat } from '@/domain/calendar';
 import { getLogDate } from '@/domain/sessionLog';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSessionLogs } from '@/hooks/useSessionLogs';
 import { useToday } from '@/hooks/useToday';
 
@@ -17,19 +18,29 @@ import { RepeatButton } from './RepeatButton';
 interface BannerProps {
   title: string;
   subtitle: string;
+  methodName?: string;
   action?: ReactNode;
 }
 
-function Banner({ title, subtitle, action }: BannerProps): ReactNode {
+function Banner({ title, subtitle, methodName, action }: BannerProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card tone="accent" style={styles.banner}>
-      <IconTile icon="time-outline" />
+      {!isLargeText && <IconTile icon="time-outline" />}
       <View style={styles.content}>
-        <View accessible style={styles.titles}>
+        <View accessible style={[styles.titles, isLargeText && styles.fullWidth]}>
           <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption" color="textBody">
-            {subtitle}
-          </Text>
+          <View style={styles.subtitles}>
+            <Text variant="caption" color="textBody">
+              {subtitle}
+            </Text>
+            {methodName !== undefined && (
+              <Text variant="label" color="jade">
+                {methodName}
+              </Text>
+            )}
+          </View>
         </View>
         {action}
       </View>
@@ -58,7 +69,8 @@ export function LastSessionBanner(): ReactNode {
   return (
     <Banner
       title={t('routines.lastSession.title', { date: formatDate(logDate, dateFormat) })}
-      subtitle={`${t(getScenario(scenarioId).titleKey)} · ${t(`routines.methods.${method}`)}`}
+      subtitle={t(getScenario(scenarioId).titleKey)}
+      methodName={t(`routines.methods.${method}`)}
       action={<RepeatButton scenarioId={scenarioId} method={method} />}
     />
   );
@@ -75,4 +87,6 @@ const styles = StyleSheet.create({
   },
   // The action moves to its own line when the titles would be narrower than flexBasis.
   titles: { flexGrow: 1, flexBasis: 140 },
+  fullWidth: { flexBasis: '100%' },
+  subtitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

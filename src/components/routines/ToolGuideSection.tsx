@@ -7,17 +7,19 @@ import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { TOOL_TOPICS, ToolIllustration } from './ToolIllustration';
 
 export function ToolGuideSection(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Section title={t('routines.toolGuide.title')}>
       <Card>
         {TOOL_TOPICS.map((topic) => (
-          <View key={topic} accessible style={styles.row}>
+          <View key={topic} accessible style={isLargeText ? styles.column : styles.row}>
             <ToolIllustration topic={topic} />
             <View style={styles.text}>
               <Text variant="rowTitle">{t(`routines.toolGuide.${topic}.title`)}</Text>
@@ -36,5 +38,6 @@ export function ToolGuideSection(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  column: { alignItems: 'flex-start', gap: spacing.xs },
+  text: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { useTranslation } from '@/context/LocaleProvider';
 import type { SessionPrompt } from '@/domain/sessionState';
 import type { SessionController } from '@/hooks/useSessionTimer';
 
-import { MAX_CAMERA_FONT_SCALE } from './sessionLayout';
+import { MAX_CAMERA_FONT_SCALE } from '@/components/camera/cameraLayout';
 
 function PausedMessage(): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { SheetPanel } from '@/components/common/SheetPanel';
-import { Text } from '@/components/common/Text';
-import { spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -22,16 +20,15 @@ export function EndConfirmation({
 }: EndConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const title = t('session.endConfirmation.title');
+  const message =
+    completedStepCount > 0
+      ? t('session.endConfirmation.completedSteps', { count: completedStepCount })
+      : t('session.endConfirmation.noCompletedStep');
   useAnnouncement(title);
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <SheetPanel title={title} onClose={onCancel}>
-        <Text variant="bodyLarge" style={styles.message}>
-          {completedStepCount > 0
-            ? t('session.endConfirmation.completedSteps', { count: completedStepCount })
-            : t('session.endConfirmation.noCompletedStep')}
-        </Text>
+      <SheetPanel title={title} message={message} messageVariant="bodyLarge" onClose={onCancel}>
         <Button label={t('session.endConfirmation.cancel')} onPress={onCancel} />
         <Button
           label={t('session.endConfirmation.confirm')}
@@ -42,7 +39,3 @@ export function EndConfirmation({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { marginTop: -spacing.sm, marginBottom: spacing.sm },
-});

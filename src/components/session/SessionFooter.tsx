@@ -9,7 +9,7 @@ import { useTranslation } from '@/context/LocaleProvider';
 import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { SessionController } from '@/hooks/useSessionTimer';
 
-import { useIsCompactLayout } from './sessionLayout';
+import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { StepPanel } from './StepPanel';
 
 const CONTROL_SIZE = 56;

@@ -12,7 +12,7 @@ import { getCurrentStep, type SessionState } from '@/domain/sessionState';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
 import { SegmentedProgress } from './SegmentedProgress';
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './sessionLayout';
+import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 
 const SCRIM_STOPS: readonly GradientStop[] = [
   { offset: 0, color: 'backgroundEnd', opacity: 0.92 },

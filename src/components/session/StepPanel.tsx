@@ -18,7 +18,7 @@ import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { Translate } from '@/i18n/translator';
 
 import { PacingRing } from './PacingRing';
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './sessionLayout';
+import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 
 const RING_SIZE = 68;
 const COMPACT_RING_SIZE = 52;

@@ -11,7 +11,7 @@ import type { Method } from '@/content/methods';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { useIsCompactLayout } from './sessionLayout';
+import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 
 const TILE_SIZE = 92;
 

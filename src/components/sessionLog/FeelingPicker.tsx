@@ -36,7 +36,7 @@ export function FeelingPicker({ selectedFeeling, onSelect }: FeelingPickerProps)
           </Text>
         )}
       </View>
-      <View role="radiogroup" style={styles.options}>
+      <View role="radiogroup" aria-label={t('feedback.question')} style={styles.options}>
         {FEELINGS.map((feeling) => {
           const isSelected = feeling === selectedFeeling;
           return (

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Text } from '@/components/common/Text';
+import { MAX_FONT_SCALE, Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
 import { typography } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
@@ -9,7 +9,7 @@ import { MAX_NOTE_LENGTH } from '@/domain/sessionLog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** Fixed, so that a long note scrolls inside the field and does not grow under the keyboard. */
-const INPUT_HEIGHT = 72;
+const INPUT_HEIGHT = 84;
 
 interface NoteFieldProps {
   initialNote: string;
@@ -41,7 +41,7 @@ export function NoteField({ initialNote, noteLength, onChange }: NoteFieldProps)
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       <View style={styles.footer}>
