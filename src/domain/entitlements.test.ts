@@ -83,6 +83,7 @@ describe('deriveEntitlements', () => {
       checkedAt: null,
       activeRecords: [],
       needsConfirmation: false,
+      needsFavoritesConfirmation: false,
     });
   });
 
@@ -141,6 +142,15 @@ describe('deriveEntitlements', () => {
       CHECKED_AT_MS + ageDays * DAY_MS,
     );
     expect(entitlements).toMatchObject({ source: 'none', needsConfirmation });
+  });
+
+  it.each([
+    ['lifetime', true, lifetime],
+    ['retained favorites', true, retainedFavorites],
+    ['yearly', false, yearly],
+  ])('for a stale %s record, returns needsFavoritesConfirmation: %s', (_, expected, record) => {
+    const entitlements = deriveEntitlements(createCache(record), CHECKED_AT_MS + 8 * DAY_MS);
+    expect(entitlements.needsFavoritesConfirmation).toBe(expected);
   });
 });
 

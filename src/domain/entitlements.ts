@@ -38,6 +38,8 @@ export interface Entitlements extends Readonly<Record<Benefit, boolean>> {
   readonly activeRecords: readonly EntitlementRecord[];
   /** True when a cached purchase may still be valid but grants nothing until the store answers. */
   readonly needsConfirmation: boolean;
+  /** True when such a purchase includes unlimited favorites. */
+  readonly needsFavoritesConfirmation: boolean;
 }
 
 export function isSubscription(record: EntitlementRecord): record is SubscriptionRecord {
@@ -86,18 +88,19 @@ function getActiveRecords(cache: EntitlementCache, nowMs: number): EntitlementRe
   );
 }
 
-function hasUnconfirmedRecord(cache: EntitlementCache, nowMs: number): boolean {
-  if (!isCacheValid(cache, nowMs)) return cache.records.length > 0;
+function getUnconfirmedRecords(cache: EntitlementCache, nowMs: number): EntitlementRecord[] {
+  if (!isCacheValid(cache, nowMs)) return cache.records;
   // A subscription that expired after `checkedAt` may have renewed since.
   const checkedAtMs = dayjs(cache.checkedAt).valueOf();
   return cache.records
     .filter(isSubscription)
-    .some((record) => isRecordActive(record, checkedAtMs) && !isRecordActive(record, nowMs));
+    .filter((record) => isRecordActive(record, checkedAtMs) && !isRecordActive(record, nowMs));
 }
 
 /** Returns what the user may use at `nowMs`. `cache` is null until the store has answered once. */
 export function deriveEntitlements(cache: EntitlementCache | null, nowMs: number): Entitlements {
   const activeRecords = cache ? getActiveRecords(cache, nowMs) : [];
+  const unconfirmedRecords = cache ? getUnconfirmedRecords(cache, nowMs) : [];
   const benefits = activeRecords.map(getRecordBenefits);
   const [primaryRecord] = activeRecords;
   return {
@@ -108,7 +111,10 @@ export function deriveEntitlements(cache: EntitlementCache | null, nowMs: number
     expiresAt: primaryRecord?.expiresAt ?? null,
     checkedAt: cache?.checkedAt ?? null,
     activeRecords,
-    needsConfirmation: cache !== null && hasUnconfirmedRecord(cache, nowMs),
+    needsConfirmation: unconfirmedRecords.length > 0,
+    needsFavoritesConfirmation: unconfirmedRecords.some(
+      (record) => getRecordBenefits(record).unlimitedFavorites,
+    ),
   };
 }
 
