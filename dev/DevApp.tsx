@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { App } from '@/App';
 import type { Services } from '@/services/services';
 
+import { switchUserType } from './devBilling';
 import { registerLaunchOptionMenu } from './devMenu';
 import { createDevServices } from './devServices';
 import { type LaunchOptions, parseLaunchUrl } from './launchOptions';
@@ -18,6 +19,7 @@ export function DevApp(): ReactNode {
 
     async function launchApp(changedOptions: LaunchOptions): Promise<void> {
       options = { ...options, ...changedOptions };
+      await switchUserType(options.userType);
       if (options.logCount) await seedSessionLogs(options.logCount);
       setLaunch({ key: Date.now(), services: createDevServices(options) });
     }

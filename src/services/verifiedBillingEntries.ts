@@ -22,11 +22,12 @@ function isSupersededBy(entry: ProofEntry, newerEntry: ProofEntry): boolean {
   return (
     entry.proof.type.startsWith('app_store') &&
     entry.proof.type === newerEntry.proof.type &&
+    newerEntry.isPersistent &&
     entry.grants.every((grant) => includesGrant(newerEntry.grants, grant))
   );
 }
 
-/** Returns the entries of the reported proofs, then the earlier ones that can carry a grant. */
+/** Returns the entries of the reported proofs, then the earlier persistent ones. */
 export function addReportedProofs(
   entries: readonly ProofEntry[],
   records: readonly EntitlementRecord[],
@@ -34,22 +35,21 @@ export function addReportedProofs(
 ): ProofEntry[] {
   const purchaseProofs = records.flatMap((record) => ('proof' in record ? record.proof : []));
   const nextEntries: ProofEntry[] = [...purchaseProofs, ...accountProofs].map((proof) => {
-    const { expiresAt = null, grants = [] } = findEntry(entries, proof) ?? {};
-    return { proof, isAccountProof: accountProofs.includes(proof), expiresAt, grants };
+    const isPersistent = accountProofs.includes(proof);
+    return { isPersistent, expiresAt: null, grants: [], ...findEntry(entries, proof), proof };
   });
 
   for (const entry of entries) {
-    const canCarryGrant = entry.isAccountProof || entry.grants.length > 0;
     const isReplaced = nextEntries.some(
       (nextEntry) =>
         nextEntry.proof.value === entry.proof.value || isSupersededBy(entry, nextEntry),
     );
-    if (canCarryGrant && !isReplaced) nextEntries.push(entry);
+    if (entry.isPersistent && !isReplaced) nextEntries.push(entry);
   }
   return nextEntries;
 }
 
-/** `results[i]` answers `proofs[i]`. An entry changes only on a definite answer for its proof. */
+/** `results[i]` answers `proofs[i]`. An entry changes only when the server verifies its proof. */
 export function applyProofResults(
   entries: readonly ProofEntry[],
   proofs: readonly StoreProof[],
@@ -58,9 +58,11 @@ export function applyProofResults(
   const resultsByValue = new Map(proofs.map(({ value }, index) => [value, results[index]]));
   return entries.map((entry) => {
     const result = resultsByValue.get(entry.proof.value);
-    if (!result || result.status === 'unknown') return entry;
+    // A proof that was verified once is `invalid` only while the server is misconfigured.
+    if (!result || result.status === 'unknown' || result.status === 'invalid') return entry;
     return {
-      ...entry,
+      proof: entry.proof,
+      isPersistent: entry.isPersistent || result.grants.length > 0,
       expiresAt: result.status === 'active' ? result.expiresAt : null,
       grants: result.grants.map((grant) => ({ source: 'retained', ...grant })),
     };

@@ -7,8 +7,11 @@ import { createStoredValue } from './storedValue';
 
 const proofEntrySchema = v.object({
   proof: storeProofSchema,
-  /** True for a proof that only Restore can obtain from the store. */
-  isAccountProof: v.boolean(),
+  /**
+   * True for an account proof and for a proof that has ever matched a grant. The store may never
+   * report it again, so it is kept and sent at each refresh.
+   */
+  isPersistent: v.boolean(),
   expiresAt: v.nullable(timestampSchema),
   grants: v.array(retainedRecordSchema),
 });
