@@ -5,6 +5,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { AppModule } from './app.module.js';
 import { serverConfig, type ServerConfig } from './config/server.config.js';
 import { APP_OPTIONS, configureApp } from './configure-app.js';
+import { GrantsService } from './grants/grants.service.js';
 
 const logger = new Logger('Main');
 const app = await NestFactory.create<NestExpressApplication>(AppModule, APP_OPTIONS);
@@ -15,6 +16,9 @@ if (!config.appStore.rootCertificatePem) {
 }
 if (!config.play.serviceAccount) {
   logger.warn('PLAY_SERVICE_ACCOUNT_PATH is unset: Google Play proofs have status "unknown"');
+}
+if ((await app.get(GrantsService).countGrants()) === 0) {
+  logger.warn(`DATABASE_PATH ${config.databasePath} has no grants: no user has retained access`);
 }
 
 configureApp(app, config);

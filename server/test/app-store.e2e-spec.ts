@@ -75,6 +75,7 @@ describe('App Store transaction', () => {
     { revocationDate: PAST_MS },
     { isUpgraded: true },
     { productId: 'jadeline.discontinued' },
+    { productId: undefined, originalTransactionId: undefined },
   ])('is inactive with %o', async (overrides) => {
     const result = await verifyProof(await signTransaction(overrides));
 
@@ -85,7 +86,6 @@ describe('App Store transaction', () => {
     { bundleId: 'com.example.other' },
     { environment: 'Xcode' },
     { environment: 'LocalTesting' },
-    { originalTransactionId: undefined },
     { expiresDate: 1e30 },
   ])('is invalid with %o', async (overrides) => {
     const result = await verifyProof(await signTransaction(overrides), [createGrant()]);
@@ -119,14 +119,14 @@ describe('App Store transaction', () => {
     expect(results.map(({ status }) => status)).toEqual(['invalid', 'active', 'invalid']);
   });
 
-  it('logs the cause of a rejection without the payload', async () => {
+  it.each(['bundleId', 'environment'])('logs a wrong %s without the payload', async (claim) => {
     const { verifyProofs, logLines } = await startConfiguredApp();
     const startupLineCount = logLines.length;
 
-    await verifyProofs(await signTransaction({ bundleId: 'com.example.other' }));
+    await verifyProofs(await signTransaction({ [claim]: 'other' }));
 
     expect(logLines.slice(startupLineCount)).toEqual([
-      'Invalid proof: Unexpected value of bundleId AppStoreService',
+      `Invalid proof: Unexpected value of ${claim} AppStoreService`,
     ]);
   });
 });

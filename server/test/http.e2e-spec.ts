@@ -60,6 +60,26 @@ describe('request validation', () => {
     expect(response.body).toMatchObject({ message: [expect.stringContaining('proofs: Too big')] });
   });
 
+  it('does not quote a body that is not valid JSON', async () => {
+    const { createVerifyRequest } = await startTestApp();
+
+    const response = await createVerifyRequest().type('json').send(PROOF.value);
+
+    expect(response.text).not.toContain(PROOF.value);
+  });
+
+  it.each([
+    ['Content-Type', 'application/json; charset=latin1', 415],
+    ['Content-Encoding', 'other', 415],
+    ['Content-Encoding', 'gzip', 400],
+  ])('rejects a plain body with %s: %s with status %i', async (name, value, expectedStatus) => {
+    const { createVerifyRequest } = await startTestApp();
+
+    const response = await createVerifyRequest().send({ proofs: [] }).set(name, value);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
   it('returns 400 for a form body', async () => {
     const { createVerifyRequest } = await startTestApp();
 

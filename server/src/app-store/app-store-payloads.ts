@@ -10,8 +10,8 @@ const timestampMsSchema = z
 export const transactionSchema = z.object({
   bundleId: z.string(),
   environment: environmentSchema,
-  productId: z.string(),
-  originalTransactionId: z.string(),
+  productId: z.string().optional(),
+  originalTransactionId: z.string().optional(),
   appTransactionId: z.string().optional(),
   expiresDate: timestampMsSchema.optional(),
   revocationDate: timestampMsSchema.optional(),
@@ -20,7 +20,7 @@ export const transactionSchema = z.object({
 
 export const renewalInfoSchema = z.object({
   environment: environmentSchema,
-  originalTransactionId: z.string(),
+  originalTransactionId: z.string().optional(),
   gracePeriodExpiresDate: timestampMsSchema.optional(),
 });
 

@@ -1,7 +1,11 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 
 import { serverConfig, type ServerConfig } from '../config/server.config.js';
-import { createUnverifiedResult, type Verification } from '../purchases/verification.js';
+import {
+  createUnverifiedResult,
+  findPurchaseSource,
+  type Verification,
+} from '../purchases/verification.js';
 import {
   appTransactionSchema,
   renewalInfoSchema,
@@ -77,17 +81,17 @@ export class AppStoreService {
 
   private evaluateTransaction(transaction: Transaction, renewalInfo?: RenewalInfo): Verification {
     const { expiresDate, originalTransactionId, appTransactionId } = transaction;
-    const source = this.config.productCatalog.get(transaction.productId) ?? null;
+    const source = findPurchaseSource(this.config.productCatalog, transaction.productId);
     // During a grace period expiresDate is in the past.
     const expiresAtMs =
       expiresDate === undefined
         ? null
         : Math.max(expiresDate, renewalInfo?.gracePeriodExpiresDate ?? 0);
     const isUnexpired = expiresAtMs === null ? source === 'lifetime' : expiresAtMs > Date.now();
-    const isWithdrawn = transaction.revocationDate !== undefined || transaction.isUpgraded;
+    const isRevokedOrUpgraded = transaction.revocationDate !== undefined || transaction.isUpgraded;
     const identifiers = [originalTransactionId, appTransactionId].filter((id) => id !== undefined);
     return {
-      status: source && isUnexpired && !isWithdrawn ? 'active' : 'inactive',
+      status: source && isUnexpired && !isRevokedOrUpgraded ? 'active' : 'inactive',
       source,
       expiresAtMs,
       storeIdentifiers: transaction.environment === 'Production' ? identifiers : [],

@@ -22,13 +22,16 @@ export class SignedDataVerifier {
 
   /** Returns the payload of `jws`, parsed with `schema`, or rejects with an InvalidProofError. */
   async verifyPayload<Payload>(jws: string, schema: z.ZodType<Payload>): Promise<Payload> {
-    try {
-      return schema.parse(await this.verifySignature(jws));
-    } catch (cause) {
+    const payload = await this.verifySignature(jws).catch((cause: unknown) => {
       if (cause instanceof InvalidProofError) throw cause;
       // A library's message can quote the payload, so it must not become the logged message.
       throw new InvalidProofError('The JWS is malformed or its signature is wrong', { cause });
-    }
+    });
+    const result = schema.safeParse(payload);
+    if (result.success) return result.data;
+
+    const claimNames = result.error.issues.map(({ path }) => path.join('.'));
+    throw new InvalidProofError(`Unexpected value of ${claimNames.join(', ')}`);
   }
 
   private async verifySignature(jws: string): Promise<unknown> {

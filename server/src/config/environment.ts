@@ -16,8 +16,12 @@ function parseServiceAccount(content: Buffer): ServiceAccount {
   return { email: account.client_email, key: account.private_key };
 }
 
-function convertCertificateToPem(content: Buffer): string {
-  return new X509Certificate(content).toString();
+/** Returns PEM. With an intermediate certificate as the root, every proof would be invalid. */
+function parseRootCertificate(content: Buffer): string {
+  const certificate = new X509Certificate(content);
+  if (!certificate.verify(certificate.publicKey))
+    throw new Error('Expected a self-signed certificate');
+  return certificate.toString();
 }
 
 /** Maps a path to the parsed file. The error of `parse` is omitted: it can quote a private key. */
@@ -49,8 +53,8 @@ const environmentSchema = z
     PRODUCT_ID_LIFETIME: z.string().default('jadeline.plus.lifetime'),
     APP_STORE_BUNDLE_ID: z.string().default('com.jadeline.app'),
     APP_STORE_ROOT_CERTIFICATE_PATH: createFileSchema(
-      'a DER or PEM certificate',
-      convertCertificateToPem,
+      'a self-signed root certificate in DER or PEM',
+      parseRootCertificate,
     ).optional(),
     APP_STORE_APP_APPLE_ID: integerSchema.positive().optional(),
     PLAY_PACKAGE_NAME: z.string().default('com.jadeline.app'),
@@ -61,10 +65,13 @@ const environmentSchema = z
     PLAY_TIMEOUT_MS: integerSchema.positive().max(60_000).default(3000),
   })
   .refine(
-    (variables) => !variables.APP_STORE_ROOT_CERTIFICATE_PATH || variables.APP_STORE_APP_APPLE_ID,
+    (variables) =>
+      !variables.APP_STORE_ROOT_CERTIFICATE_PATH || variables.APP_STORE_APP_APPLE_ID !== undefined,
     {
       path: ['APP_STORE_APP_APPLE_ID'],
       error: 'Required when APP_STORE_ROOT_CERTIFICATE_PATH is set',
+      // By default, zod skips a refinement when another variable is invalid.
+      when: () => true,
     },
   );
 

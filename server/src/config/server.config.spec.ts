@@ -7,7 +7,8 @@ import { createFakeServiceAccount } from '../../dev/service-account.fake.js';
 import { writeTemporaryFile } from '../../test/temporary-file.js';
 import { loadServerConfig } from './server.config.js';
 
-const rootCertificate = new X509Certificate((await createFakeAppStore()).rootCertificatePem);
+const { rootCertificatePem, certificates } = await createFakeAppStore();
+const rootCertificate = new X509Certificate(rootCertificatePem);
 
 describe('loadServerConfig', () => {
   it('has the defaults that .env.example lists', () => {
@@ -33,11 +34,24 @@ describe('loadServerConfig', () => {
     expect(appStore.rootCertificatePem).toBe(rootCertificate.toString());
   });
 
-  it('requires APP_STORE_APP_APPLE_ID with a root certificate', () => {
-    const variables = { APP_STORE_ROOT_CERTIFICATE_PATH: writeTemporaryFile(rootCertificate.raw) };
+  it('rejects an intermediate certificate as the root', () => {
+    const path = writeTemporaryFile(Buffer.from(certificates[1] ?? '', 'base64'));
+    const variables = { APP_STORE_ROOT_CERTIFICATE_PATH: path, APP_STORE_APP_APPLE_ID: '1' };
 
-    expect(() => loadServerConfig(variables)).toThrow('APP_STORE_APP_APPLE_ID');
+    expect(() => loadServerConfig(variables)).toThrow('self-signed root certificate');
   });
+
+  it.each(['3000', 'http'])(
+    'requires APP_STORE_APP_APPLE_ID with a root certificate when PORT is %s',
+    (port) => {
+      const variables = {
+        PORT: port,
+        APP_STORE_ROOT_CERTIFICATE_PATH: writeTemporaryFile(rootCertificate.raw),
+      };
+
+      expect(() => loadServerConfig(variables)).toThrow('APP_STORE_APP_APPLE_ID');
+    },
+  );
 
   it('reads a service account key', () => {
     const { email, key } = createFakeServiceAccount();

@@ -14,7 +14,7 @@ describe('expirySchema', () => {
     expect(expirySchema.parse(cell)).toBe(Date.parse(expectedTimestamp));
   });
 
-  it('names both readings of an ambiguous date', () => {
+  it('names both interpretations of an ambiguous date', () => {
     expect(() => expirySchema.parse('01/02/2030')).toThrow('write 2030-01-02 or 2030-02-01');
   });
 

@@ -10,14 +10,14 @@ const timestampSchema = z.iso.datetime({ offset: true });
 
 /** Returns each distinct ISO date that the three numbers can denote. */
 function getDateCandidates(first: string, second: string, third: string): string[] {
-  const readings =
+  const fieldOrders =
     first.length === 4
       ? [{ year: first, month: second, day: third }]
       : [
           { year: third, month: first, day: second },
           { year: third, month: second, day: first },
         ];
-  const dates = readings
+  const dates = fieldOrders
     .filter(({ year, month }) => year.length === 4 && Number(month) <= MONTH_COUNT)
     .map(({ year, month, day }) => `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`);
   return [...new Set(dates)];

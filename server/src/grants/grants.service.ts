@@ -18,6 +18,10 @@ export class GrantsService {
     return grants.filter(({ expiresAtMs }) => expiresAtMs === null || expiresAtMs > Date.now());
   }
 
+  countGrants(): Promise<number> {
+    return this.repository.count();
+  }
+
   listGrants(): Promise<Grant[]> {
     return this.repository.find({ order: { store: 'ASC', storeIdentifier: 'ASC' } });
   }
@@ -25,7 +29,7 @@ export class GrantsService {
   /** Inserts or replaces `grants` in one transaction. Returns the number of inserted rows. */
   async importGrants(grants: readonly Grant[]): Promise<number> {
     // Outside the transaction: SQLite does not wait for the write lock after a read.
-    const initialCount = await this.repository.count();
+    const initialCount = await this.countGrants();
     return this.repository.manager.transaction(async (manager) => {
       for (let index = 0; index < grants.length; index += IMPORT_BATCH_SIZE) {
         const batch = grants.slice(index, index + IMPORT_BATCH_SIZE);

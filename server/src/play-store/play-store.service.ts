@@ -5,7 +5,11 @@ import { Repository } from 'typeorm';
 
 import { serverConfig, type ServerConfig } from '../config/server.config.js';
 import { removeRenewalSuffix } from '../purchases/store.js';
-import { createUnverifiedResult, type Verification } from '../purchases/verification.js';
+import {
+  createUnverifiedResult,
+  findPurchaseSource,
+  type Verification,
+} from '../purchases/verification.js';
 import { CachedPurchase } from './cached-purchase.entity.js';
 import { PlayGateway, type PlayPurchase, type PlayPurchaseType } from './play.gateway.js';
 
@@ -69,19 +73,19 @@ export class PlayStoreService {
     if (result.outcome === 'invalid' && !cached) return createUnverifiedResult('invalid');
 
     // A token that Google Play no longer knows keeps its cached orderId, and with it its grant.
-    const lastKnown: PlayPurchase = cached ?? DISCARDED_PURCHASE;
+    const previousPurchase: PlayPurchase = cached ?? DISCARDED_PURCHASE;
     const purchase =
-      result.outcome === 'found' ? result.purchase : { ...lastKnown, isEntitled: false };
+      result.outcome === 'found' ? result.purchase : { ...previousPurchase, isEntitled: false };
     await this.cache.upsert({ ...purchase, tokenHash, checkedAtMs: Date.now() }, ['tokenHash']);
     return this.evaluatePurchase(purchase);
   }
 
   private evaluatePurchase(purchase: PlayPurchase): Verification {
     const { productId, orderId } = purchase;
-    const source = productId === null ? undefined : this.config.productCatalog.get(productId);
+    const source = findPurchaseSource(this.config.productCatalog, productId);
     return {
       status: source && purchase.isEntitled ? 'active' : 'inactive',
-      source: source ?? null,
+      source,
       expiresAtMs: purchase.expiresAtMs,
       storeIdentifiers: orderId && !purchase.isTest ? [removeRenewalSuffix(orderId)] : [],
     };

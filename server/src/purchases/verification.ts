@@ -15,6 +15,14 @@ export interface Verification {
   readonly storeIdentifiers: readonly string[];
 }
 
+/** Returns null when `productId` is missing or outside `catalog`. */
+export function findPurchaseSource(
+  catalog: ProductCatalog,
+  productId?: string | null,
+): PurchaseSource | null {
+  return productId ? (catalog.get(productId) ?? null) : null;
+}
+
 export function createUnverifiedResult(status: 'invalid' | 'unknown'): Verification {
   return { status, source: null, expiresAtMs: null, storeIdentifiers: [] };
 }

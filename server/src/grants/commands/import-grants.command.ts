@@ -16,8 +16,9 @@ export class ImportGrantsCommand extends CommandRunner {
   }
 
   async run([file, ...otherFiles]: [string, ...string[]]): Promise<void> {
-    if (otherFiles.length > 0)
+    if (otherFiles.length > 0) {
       throw new Error(`Expected 1 file, received ${otherFiles.length + 1}`);
+    }
     // npm runs scripts in the package directory; INIT_CWD is the operator's working directory.
     const path = resolve(process.env.INIT_CWD ?? '', file);
     const grants = parseGrantFile(await readFile(path));
