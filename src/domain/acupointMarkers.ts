@@ -1,8 +1,10 @@
 import { type Acupoint, ACUPOINTS } from '@/content/acupoints';
 import { getElement } from '@/face/arrayElement';
-import { type DiagramFrame, getDiagramLandmarks } from '@/face/diagram';
+import { type DiagramCrop, type DiagramFrame, getDiagramLandmarks } from '@/face/diagram';
 import { getLandmarkIdsPerSide } from '@/face/facePath';
 import { getDistance, type Point } from '@/face/point';
+
+export const MAP_CROP: DiagramCrop = { top: 0.1, bottom: 0.82 };
 
 /** In view coordinates. */
 const MAX_TAP_DISTANCE = 32;

@@ -28,6 +28,7 @@ export function AcupointDetailScreen({ route }: RootScreenProps<'AcupointDetail'
       header={
         <NavigationBar
           isFloating
+          title={t(acupoint.nameKey)}
           trailing={
             <FavoriteButton acupoint={acupoint} preset="outlined" onChange={changeFavorite} />
           }

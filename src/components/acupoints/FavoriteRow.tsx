@@ -59,11 +59,18 @@ export function FavoriteRow({ acupointId, onFavoriteChange }: FavoriteRowProps):
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, translation) => (
-        <RemoveAction translation={translation} onPress={() => onFavoriteChange({ acupointId, isFavorite: false })} />
+        <RemoveAction
+          translation={translation}
+          onPress={() => onFavoriteChange({ acupointId, isFavorite: false })}
+        />
       )}
       containerStyle={styles.container}
     >
-      <AcupointRow acupoint={getAcupoint(acupointId)} isLinkDisabled={isSwiped} onFavoriteChange={onFavoriteChange} />
+      <AcupointRow
+        acupoint={getAcupoint(acupointId)}
+        isLinkDisabled={isSwiped}
+        onFavoriteChange={onFavoriteChange}
+      />
     </ReanimatedSwipeable>
   );
 }

@@ -8,14 +8,13 @@ import { LAYER_PATH_PROPS } from '@/components/face/overlayStyle';
 import { type ColorName, colors } from '@/config/theme';
 import type { Acupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
-import { findNearestAcupoint, getAcupointMarkers } from '@/domain/acupointMarkers';
-import { type DiagramCrop, getDiagramFrame } from '@/face/diagram';
+import { findNearestAcupoint, getAcupointMarkers, MAP_CROP } from '@/domain/acupointMarkers';
+import { getDiagramFrame } from '@/face/diagram';
 import type { Point, Size } from '@/face/point';
 import { formatDot } from '@/face/svgPath';
 
 import { AcupointDiagram } from './AcupointDiagram';
 
-const MAP_CROP: DiagramCrop = { top: 0.1, bottom: 0.82 };
 const DOT_OUTLINE_WIDTH = 1;
 /** Fractions of the diagram's width. */
 const LOCKED_DOT_DIAMETER = 0.013;

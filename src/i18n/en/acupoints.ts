@@ -29,7 +29,6 @@ export const acupoints = {
     location: 'Location',
     technique: 'Technique',
     referenceOnly: 'For reference only',
-    duration: 'Duration',
     cautions: 'Cautions',
     durations: {
       press: '%{reps} presses, %{tempoSec} seconds each',
@@ -41,7 +40,7 @@ export const acupoints = {
     find: 'Find it on my face',
     findLockedHint: 'Live view of this point is part of the full map.',
   },
-  faceGuideHint: 'Hold the phone at eye level, in good light.',
+  faceGuideHint: 'Hold the phone at eye level.',
   favorites: {
     add: 'Add %{name} to favorites',
     remove: 'Remove %{name} from favorites',

@@ -31,7 +31,6 @@ export const acupoints: Translations['acupoints'] = {
     location: '場所',
     technique: '押し方',
     referenceOnly: '場所の紹介のみ',
-    duration: '時間の目安',
     cautions: '注意点',
     durations: {
       press: '%{tempoSec}秒 × %{reps}回押す',

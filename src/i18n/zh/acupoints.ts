@@ -12,7 +12,7 @@ export const acupoints: Translations['acupoints'] = {
   noResults: {
     title: '没有找到相关穴位',
     query: { hint: '可以试试名称（迎香）、代码（LI20）或部位（鼻翼）。', reset: '查看全部穴位' },
-    area: { hint: '这个部位没有匹配的穴位，其他部位有。', reset: '搜索全部部位' },
+    area: { hint: '匹配的穴位在面部的其他部位。', reset: '搜索全部部位' },
   },
   map: {
     diagramLabel: '面部示意图，已标出%{name}',
@@ -25,7 +25,6 @@ export const acupoints: Translations['acupoints'] = {
     location: '位置',
     technique: '手法',
     referenceOnly: '仅供了解',
-    duration: '时长',
     cautions: '注意事项',
     durations: {
       press: '按压 %{reps} 次，每次 %{tempoSec} 秒',
