@@ -112,7 +112,7 @@ describe('controls', () => {
     await renderSession({ settings: { method: 'tool' } });
     await skipSteps(1);
 
-    await userEvent.press(screen.getByText('Light pressure, always on oil.'));
+    await userEvent.press(screen.getByText('Light pressure, always with oil.'));
     await pressButton('Previous step');
 
     expect(screen.getByText('Put down your tool — use fingertips now')).toBeVisible();
@@ -143,7 +143,7 @@ describe('speech', () => {
     for (let index = 0; index < 5; index++) await pressButton('ステップをスキップ');
 
     expect(speech.getUtterances().at(-1)).toEqual({
-      text: 'ようはくを押す。眉の中央から、親指の幅だけ上。',
+      text: 'ヨウハクを押す。眉の中央から親指の幅だけ上を。',
       locale: 'ja',
     });
   });

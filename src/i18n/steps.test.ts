@@ -12,6 +12,7 @@ const STEPS = SCENARIO_IDS.flatMap((id) =>
 );
 const MAX_LINE_LENGTHS = { en: 30, zh: 15, ja: 15 };
 const SENTENCE_PAUSE_SECONDS = 0.5;
+const KATAKANA_CODE_OFFSET = 0x60;
 
 // Conservative rates of a synthesized voice at its default speed.
 const ENGLISH_SYLLABLES_PER_SECOND = 3.8;
@@ -32,6 +33,12 @@ function estimateSpeechSeconds(text: string, locale: Locale) {
       // Counts each kanji as two morae.
       return (text.length + countMatches(text, /\p{Script=Han}/gu)) / JAPANESE_MORAE_PER_SECOND;
   }
+}
+
+function convertToKatakana(hiragana: string) {
+  return hiragana.replace(/./g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_CODE_OFFSET),
+  );
 }
 
 function createTranslator(locale: Locale) {
@@ -91,19 +98,20 @@ describe.each(LOCALES)('%s step strings', (locale) => {
 });
 
 describe('spoken titles', () => {
-  it('give Japanese point names in kana', () => {
+  it('give Japanese point names in katakana', () => {
     const translate = createTranslator('ja');
 
     for (const { acupointId, spokenTitleKey } of STEPS) {
       if (acupointId === null) continue;
-      expect(translate(spokenTitleKey)).toBe(`${getAcupoint(acupointId).names.kana}を押す`);
+      const expectedName = convertToKatakana(getAcupoint(acupointId).names.kana);
+      expect(translate(spokenTitleKey)).toBe(`${expectedName}を押す`);
     }
   });
 
-  it('contain no polyphonic character of a Chinese point name', () => {
+  it('contain no polyphonic or rare character of a Chinese point name', () => {
     const translate = createTranslator('zh');
     const titles = STEPS.map((step) => translate(step.spokenTitleKey));
 
-    expect(titles.filter((title) => /[攒浆地空]/.test(title))).toEqual([]);
+    expect(titles.filter((title) => /[攒浆地髎]/.test(title))).toEqual([]);
   });
 });

@@ -24,7 +24,7 @@ export const session = {
       cue: 'Pick up your tool. Hold it almost flat and keep the pressure light. Tap Continue when you are ready.',
       angle: 'Almost flat, about 15°.',
       edge: 'Long edge; notch for jaw and brows.',
-      pressure: 'Light pressure, always on oil.',
+      pressure: 'Light pressure, always with oil.',
       handsInstead: 'Rosacea, blood thinners, bleeding disorder or past clots? Use your hands.',
     },
     hands: {
@@ -39,7 +39,7 @@ export const session = {
       one: 'The step you completed stays in your history.',
       other: 'The %{count} steps you completed stay in your history.',
     },
-    noCompletedStep: "You haven't completed a step yet, so nothing will be saved.",
+    noCompletedStep: 'You haven’t completed a step yet, so nothing will be saved.',
     confirm: 'End now',
     cancel: 'Keep going',
   },

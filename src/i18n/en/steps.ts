@@ -19,7 +19,7 @@ export const steps = {
     smileLine: { title: 'Smile line glide', instruction: 'From the mouth up to the nose.' },
     lowerCheek: { title: 'Lower cheek sweep', instruction: 'From mouth corners to the ears.' },
     cheekCircles: { title: 'Cheek circles', instruction: 'Soft circles under the cheekbones.' },
-    cheekbone: { title: 'Cheekbone sweep', instruction: 'From nose out to the ears.' },
+    cheekbone: { title: 'Cheekbone sweep', instruction: 'From the nose out to the ears.' },
     underEye: {
       title: 'Upper cheek glide',
       instruction: 'Ring fingers, lightly. Stay on the bone.',
@@ -147,7 +147,7 @@ export const steps = {
     ST7: {
       title: 'Press Xiaguan',
       spokenTitle: 'Press Shah-gwahn',
-      instruction: 'The dips before the ears, jaw loose.',
+      instruction: 'In front of the ears, jaw loose.',
     },
     LI19: {
       title: 'Press Kouheliao',

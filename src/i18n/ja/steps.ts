@@ -16,17 +16,17 @@ export const steps: Translations['steps'] = {
     jawline: { title: 'フェイスライン', instruction: 'あご先から耳の前へなでます。' },
     masseterCircles: { title: 'エラをくるくる', instruction: '奥歯を離し、ゆっくり回します。' },
     masseter: { title: 'エラから上へ', instruction: '頬骨の下まで、なで上げます。' },
-    lowerLip: { title: 'くちびるの下', instruction: '中央から口角へなでます。' },
-    upperLip: { title: 'くちびるの上', instruction: '鼻の下から口角へなでます。' },
+    lowerLip: { title: '唇の下', instruction: '中央から口角へなでます。' },
+    upperLip: { title: '唇の上', instruction: '鼻の下から口角へなでます。' },
     smileLine: { title: '口もとから上へ', instruction: '口角から小鼻の横へなでます。' },
     lowerCheek: { title: '頬の下側', instruction: '口角から耳の前へなでます。' },
-    cheekCircles: { title: '頬をくるくる', instruction: '頬骨の下で、やさしく回します。' },
+    cheekCircles: { title: '頬をくるくる', instruction: '頬骨の下を、円を描くように。' },
     cheekbone: { title: '頬骨ライン', instruction: '小鼻の横から耳へなでます。' },
     underEye: { title: '頬の上側', instruction: '薬指で、骨の上をそっと外へ。' },
     brow: { title: '眉ライン', instruction: '骨の上を、こめかみまで。' },
     templeCircles: { title: 'こめかみをくるくる', instruction: '指の腹で、軽くゆっくりと。' },
-    foreheadUpwardCenter: { title: 'おでこの中央', instruction: '眉間から生えぎわへなでます。' },
-    foreheadUpwardSide: { title: 'おでこを上へ', instruction: '眉の中央から生えぎわへ。' },
+    foreheadUpwardCenter: { title: 'おでこの中央', instruction: '眉間から生え際へなでます。' },
+    foreheadUpwardSide: { title: 'おでこを上へ', instruction: '眉の中央から生え際へ。' },
     foreheadOutward: { title: 'おでこを外へ', instruction: '中央からこめかみへなでます。' },
   },
   tool: {
@@ -59,7 +59,7 @@ export const steps: Translations['steps'] = {
     foreheadUpwardSide: {
       leftTitle: 'おでこの左側を上へ',
       rightTitle: 'おでこの右側を上へ',
-      instruction: '長いふちで、眉から生えぎわへ。',
+      instruction: '長いふちで、眉から生え際へ。',
     },
     foreheadOutward: {
       leftTitle: 'おでこの左側を外へ',
@@ -67,82 +67,83 @@ export const steps: Translations['steps'] = {
       instruction: '長いふちで、こめかみまで。',
     },
   },
-  // spokenTitle gives the point name in kana, because its kanji have irregular readings.
+  // spokenTitle gives the point name in katakana: its kanji have irregular readings, and a voice
+  // can read the hiragana は of ようはく as the particle wa.
   press: {
     'EX-HN3': {
       title: '印堂を押す',
-      spokenTitle: 'いんどうを押す',
+      spokenTitle: 'インドウを押す',
       instruction: '眉間を、指の腹でやさしく。',
     },
     'EX-HN5': {
       title: '太陽を押す',
-      spokenTitle: 'たいようを押す',
+      spokenTitle: 'タイヨウを押す',
       instruction: 'こめかみのくぼみを軽く。',
     },
     LI20: {
       title: '迎香を押す',
-      spokenTitle: 'げいこうを押す',
-      instruction: '小鼻の横を、鼻をふさがずに。',
+      spokenTitle: 'ゲイコウを押す',
+      instruction: '鼻をふさがず、小鼻の横を。',
     },
     BL2: {
       title: '攅竹を押す',
-      spokenTitle: 'さんちくを押す',
+      spokenTitle: 'サンチクを押す',
       instruction: '眉がしらの骨の上をやさしく。',
     },
     ST2: {
       title: '四白を押す',
-      spokenTitle: 'しはくを押す',
+      spokenTitle: 'シハクを押す',
       instruction: '黒目の下、頬の骨の上を軽く。',
     },
     ST6: {
       title: '頰車を押す',
-      spokenTitle: 'きょうしゃを押す',
+      spokenTitle: 'キョウシャを押す',
       instruction: '奥歯を離し、エラの少し上を。',
     },
     GB14: {
       title: '陽白を押す',
-      spokenTitle: 'ようはくを押す',
-      instruction: '眉の中央から、親指の幅だけ上。',
+      spokenTitle: 'ヨウハクを押す',
+      instruction: '眉の中央から親指の幅だけ上を。',
     },
     'EX-HN4': {
       title: '魚腰を押す',
-      spokenTitle: 'ぎょようを押す',
+      spokenTitle: 'ギョヨウを押す',
       instruction: '眉の中央、骨の上をやさしく。',
     },
     TE23: {
       title: '糸竹空を押す',
-      spokenTitle: 'しちくくうを押す',
+      spokenTitle: 'シチククウを押す',
       instruction: '眉じりの骨の上を軽く。',
     },
     ST3: {
       title: '巨髎を押す',
-      spokenTitle: 'こりょうを押す',
+      spokenTitle: 'コリョウを押す',
       instruction: '黒目の真下、小鼻の高さを。',
     },
     SI18: {
       title: '顴髎を押す',
-      spokenTitle: 'けんりょうを押す',
+      spokenTitle: 'ケンリョウを押す',
       instruction: '頬骨の下のくぼみをゆっくり。',
     },
     ST4: {
       title: '地倉を押す',
-      spokenTitle: 'ちそうを押す',
+      spokenTitle: 'チソウを押す',
       instruction: '口角のすぐ外側をやさしく。',
     },
     CV24: {
       title: '承漿を押す',
-      spokenTitle: 'しょうしょうを押す',
-      instruction: 'くちびるの下のくぼみを軽く。',
+      spokenTitle: 'ショウショウを押す',
+      instruction: '唇の下のくぼみを軽く。',
     },
     ST7: {
       title: '下関を押す',
-      spokenTitle: 'げかんを押す',
+      spokenTitle: 'ゲカンを押す',
       instruction: '口を軽く閉じ、耳の前のくぼみを。',
     },
     LI19: {
       title: '禾髎を押す',
-      spokenTitle: 'かりょうを押す',
-      instruction: '小鼻のすぐ下を軽く。',
+      spokenTitle: 'カリョウを押す',
+      instruction: '鼻の穴のすぐ下を軽く。',
     },
   },
   wipeAndPress: {
@@ -150,6 +151,6 @@ export const steps: Translations['steps'] = {
     LI20: '指のオイルをふき、小鼻の横を。',
     BL2: '指のオイルをふき、眉がしらの骨を。',
     ST6: '指のオイルをふき、エラの少し上を。',
-    CV24: '指のオイルをふき、くちびるの下を。',
+    CV24: '指のオイルをふき、唇の下を。',
   },
 };

@@ -18,12 +18,12 @@ export const session: Translations['session'] = {
     mute: '关闭语音',
     unmute: '开启语音',
   },
-  positioning: { title: '把手机立在视线高度', hint: '面部入框后自动开始。' },
+  positioning: { title: '立起手机，与眼睛齐平', hint: '面部入框后自动开始。' },
   paused: { title: '已暂停', hint: '轻点这里继续。' },
   toolSwitch: {
     tool: {
       title: '请拿起刮痧板',
-      cue: '请拿起刮痧板，几乎放平，力度要轻。准备好后，轻点继续。',
+      cue: '请拿起刮痧板，几乎放平，力度要轻。准备好后，轻点“继续”。',
       angle: '几乎放平，与皮肤约成 15°。',
       edge: '用长边，下颌和眉骨用凹口。',
       pressure: '力度要轻，务必先抹油。',
@@ -31,7 +31,7 @@ export const session: Translations['session'] = {
     },
     hands: {
       title: '放下刮痧板，改用指腹',
-      cue: '请放下刮痧板，擦掉指腹上的油。准备好后，轻点继续。',
+      cue: '请放下刮痧板，擦掉指腹上的油。准备好后，轻点“继续”。',
       hint: '请先擦掉指腹上的油。',
     },
   },
@@ -49,6 +49,6 @@ export const session: Translations['session'] = {
     press: '按压',
     release: '松开',
     cameraFailed: '相机已停止，跟练暂停。',
-    finished: '跟练完成，慢慢深呼吸。',
+    finished: '护理完成，慢慢深呼吸。',
   },
 };
