@@ -122,7 +122,7 @@ describe('log', () => {
     failNextStorageWrite();
     await endSession();
 
-    expect(screen.getByText(/Couldn't save to this phone/)).toBeVisible();
+    expect(screen.getByText(/Couldn’t save to this phone/)).toBeVisible();
   });
 
   it('has completed: true after the last step', async () => {

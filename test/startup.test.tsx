@@ -32,7 +32,7 @@ describe('first launch', () => {
 
     await pressButton('I understand');
 
-    expect(screen.getByText(/Couldn't save to this phone/)).toBeVisible();
+    expect(screen.getByText(/Couldn’t save to this phone/)).toBeVisible();
     expect(screen.getByRole('tab', { name: 'Routines' })).toBeVisible();
   });
 });
@@ -44,7 +44,7 @@ describe('a failed storage read', () => {
   });
 
   it('shows the storage failure screen', () => {
-    expect(screen.getByText("Couldn't open your data")).toBeVisible();
+    expect(screen.getByText('Couldn’t open your data')).toBeVisible();
   });
 
   it('opens the app after a successful retry', async () => {

@@ -177,7 +177,7 @@ describe.each([
   });
 
   it('shows the error and releases the resources', () => {
-    expect(screen.getByText("The camera didn't start")).toBeVisible();
+    expect(screen.getByText('The camera didn’t start')).toBeVisible();
     expect(onStatusChange).toHaveBeenLastCalledWith('failed');
     expect(getActiveResources()).toEqual([]);
   });
@@ -188,7 +188,7 @@ describe.each([
     await pressButton('Retry');
     await advanceTime(1000);
 
-    expect(screen.queryByText("The camera didn't start")).toBeNull();
+    expect(screen.queryByText('The camera didn’t start')).toBeNull();
     expect(onStatusChange).toHaveBeenLastCalledWith('tracking');
   });
 });

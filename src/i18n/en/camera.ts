@@ -4,7 +4,7 @@ export const camera = {
     hint: 'Paused. Lower your hands or add light.',
   },
   error: {
-    title: "The camera didn't start",
+    title: 'The camera didn’t start',
     message: 'Close any other app that is using the camera, then try again.',
   },
   permission: {
@@ -23,7 +23,7 @@ export const camera = {
     onDevice: { title: 'Processed on this device', body: 'No image leaves your phone.' },
     noRecording: { title: 'Nothing is recorded', body: 'No photos, video or sound.' },
     allow: 'Allow camera',
-    requestFailed: "That didn't work. Open the Settings app and allow the camera for Jadeline.",
+    requestFailed: 'That didn’t work. Open the Settings app and allow the camera for Jadeline.',
   },
   unsupported: {
     Session: {

@@ -9,7 +9,7 @@ export const common = {
   openSettings: 'Open Settings',
   retry: 'Retry',
   save: 'Save',
-  saveFailed: "Couldn't save to this phone. Free up some storage and try again.",
+  saveFailed: 'Couldn’t save to this phone. Free up some storage and try again.',
   tabs: {
     Routines: 'Routines',
     Acupoints: 'Acupoints',
@@ -36,7 +36,7 @@ export const common = {
   },
   failures: {
     storage: {
-      title: "Couldn't open your data",
+      title: 'Couldn’t open your data',
       message: 'Nothing has been deleted. Check that this phone has free storage, then try again.',
     },
     render: {

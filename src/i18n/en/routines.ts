@@ -13,7 +13,7 @@ export const routines = {
     },
     forehead: {
       title: 'Forehead Unwind',
-      description: 'Slow strokes up and outward, for after a long spell of concentration.',
+      description: 'Slow strokes up and outward, after a long stretch of focus.',
     },
     cheeks: {
       title: 'Cheek Refresh',
@@ -21,11 +21,11 @@ export const routines = {
     },
     mouth: {
       title: 'Easy Smile',
-      description: 'Small strokes around the lips, for the end of a day of talking.',
+      description: 'Small strokes around the lips, after a day of talking.',
     },
     jaw: {
       title: 'Jaw Unwind',
-      description: 'Let your teeth part and take a few minutes over the chewing muscles.',
+      description: 'Unclench your teeth and spend a few minutes on the jaw muscles.',
     },
     morning: {
       title: 'Morning Refresh',
@@ -73,7 +73,7 @@ export const routines = {
     longEdge: { title: 'Long edge', body: 'Cheeks and forehead.' },
     notch: { title: 'Notch', body: 'Jawline and brows.' },
     pressure: {
-      title: 'Light pressure, always on oil',
+      title: 'Light pressure, always with oil',
       body: 'Glide one way and take the tool off the skin to return.',
     },
     excludedAreas: 'Never on the lips or directly under the eyes.',

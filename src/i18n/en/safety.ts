@@ -26,7 +26,7 @@ export const safety = {
   },
   pregnancy: { title: 'Pregnancy', advice: 'Ask a clinician first.' },
   procedures: {
-    title: 'Surgery, threads, laser, a peel or an unexplained lump',
+    title: 'Surgery, cosmetic threads, laser, a peel or an unexplained lump',
     advice: 'Ask the clinician in charge of your care first.',
   },
   eyes: {

@@ -21,7 +21,7 @@ export const subscription = {
     },
   },
   renewalTerms:
-    'Both plans include the same features and renew automatically until cancelled. They don’t raise the limit of %{favoriteLimit} favorites. Lifetime Plus is no longer sold; earlier purchases stay yours.',
+    'Both plans include the same features and renew automatically until you cancel. They don’t raise the limit of %{favoriteLimit} favorites. Lifetime Plus is no longer sold; earlier purchases stay yours.',
   restore: 'Restore purchases',
   terms: 'Terms',
   privacy: 'Privacy',
@@ -58,7 +58,7 @@ export const subscription = {
     nothingToRestore: {
       title: 'Nothing to restore',
       message:
-        'Use the store account you bought with. Purchases don’t move between iPhone and Android.',
+        'Use the store account that made the purchase. Purchases don’t move between iPhone and Android.',
     },
     purchased: {
       title: 'You’re subscribed',
@@ -92,8 +92,8 @@ export const subscription = {
     },
     prompts: {
       free: { title: 'Free plan', detail: 'Previews, acupoint list', action: 'Subscribe' },
-      upgrade: { title: 'Guided routines', detail: 'Need a subscription', action: 'Subscribe' },
-      confirm: { title: 'Purchase to confirm', detail: 'Go online once', action: 'Confirm' },
+      upgrade: { title: 'Guided routines', detail: 'Subscription needed', action: 'Subscribe' },
+      confirm: { title: 'Unconfirmed purchase', detail: 'Go online once', action: 'Confirm' },
     },
     manage: 'Manage',
     manageFailed: 'Couldn’t open the store. Open its app and choose Subscriptions.',

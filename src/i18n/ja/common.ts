@@ -22,8 +22,8 @@ export const common: Translations['common'] = {
     time: 'H:mm',
   },
   welcome: {
-    tagline: '手の動きが、自分の顔の上に見える。',
-    disclaimerTitle: '医療の助言ではありません',
+    tagline: '動かし方が、自分の顔の上に見える。',
+    disclaimerTitle: '医学的助言ではありません',
     disclaimerBody:
       '痛みを感じたら中止してください。注入施術のあとや肌トラブルがあるときは、医師にご相談ください。',
     privacyTitle: '顔の映像は端末の中だけ',

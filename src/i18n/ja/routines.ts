@@ -73,9 +73,9 @@ export const routines: Translations['routines'] = {
     notch: { title: 'くぼみ', body: 'あごのラインと眉に。' },
     pressure: {
       title: '必ずオイルをつけて、軽い力で',
-      body: '一方向にすべらせ、戻すときは肌から離します。',
+      body: '一方向に滑らせ、戻すときは肌から離します。',
     },
-    excludedAreas: 'くちびると目のすぐ下には使いません。',
+    excludedAreas: '唇と目のすぐ下には使いません。',
     handsInstead:
       '酒さのある方は手でケアしてください。抗凝固薬を服用中の方、出血しやすい病気や血栓の既往がある方は、プレートを使わず、まず医師にご相談ください。',
   },

@@ -1,7 +1,7 @@
 import type { Translations } from '@/i18n/translations';
 
 export const subscription: Translations['subscription'] = {
-  productName: 'Jadeline ガイド',
+  productName: 'Jadelineガイド',
   headlines: {
     guided: '動かし方が、\n自分の顔の上に見える',
     fullMap: 'すべてのツボが、\n自分の顔の上に見える',
@@ -19,13 +19,13 @@ export const subscription: Translations['subscription'] = {
     },
   },
   renewalTerms:
-    'どちらのプランも内容は同じで、解約するまで自動更新されます。お気に入りの上限（%{favoriteLimit}件）は増えません。買い切りのPlusは販売を終了しましたが、購入済みの方は引き続き使えます。',
+    'どちらのプランも内容は同じで、解約するまで自動更新されます。お気に入りの上限（%{favoriteLimit}件）は増えません。Plus（買い切り）は販売を終了しましたが、購入済みの方は引き続き使えます。',
   restore: '購入を復元',
   terms: '利用規約',
   privacy: 'プライバシー',
   tryTracking: '印堂で顔トラッキングを無料体験',
   lifetimeNote: {
-    title: 'ツボマップはすでに使えます',
+    title: 'ツボマップ完全版は利用中です',
     message: '登録で追加されるのは、コースのガイドだけです。',
   },
   unsupportedWarning: {
@@ -33,7 +33,7 @@ export const subscription: Translations['subscription'] = {
     message: '登録してもガイドは使えません。ツボマップは利用できます。',
   },
   loadingPrices: '料金を読み込み中…',
-  slowStore: '時間がかかっています',
+  slowStore: '時間がかかっています。',
   progress: {
     purchase: 'ストアに接続中…',
     restore: '購入履歴を確認中…',
@@ -69,7 +69,8 @@ export const subscription: Translations['subscription'] = {
   },
   confirmation: {
     title: '購入の確認が必要です',
-    message: 'ストアに確認するため、一度ネットに接続してください。確認に料金はかかりません。',
+    message:
+      'ストアに確認するため、一度インターネットに接続してください。確認に料金はかかりません。',
   },
   status: {
     sources: {
@@ -81,10 +82,10 @@ export const subscription: Translations['subscription'] = {
     active: '利用中',
     activeUntil: '%{date}まで有効',
     benefits: {
-      map: 'ツボマップのすべて',
-      mapAndFavorites: 'ツボマップのすべて、お気に入り無制限',
-      guidedAndMap: 'コースのガイド、ツボマップのすべて',
-      all: 'コースのガイド、ツボマップのすべて、お気に入り無制限',
+      map: 'ツボマップ完全版',
+      mapAndFavorites: 'ツボマップ完全版、お気に入り無制限',
+      guidedAndMap: 'コースのガイド、ツボマップ完全版',
+      all: 'コースのガイド、ツボマップ完全版、お気に入り無制限',
     },
     prompts: {
       free: { title: '無料プラン', detail: 'プレビューとツボ一覧', action: '登録' },

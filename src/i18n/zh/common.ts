@@ -37,7 +37,7 @@ export const common: Translations['common'] = {
     },
     render: {
       title: '出了点问题',
-      message: '已保存的护理记录和收藏都还在。点按“重试”重新打开 Jadeline。',
+      message: '已保存的护理记录和收藏都还在。轻点“重试”重新打开 Jadeline。',
     },
   },
 };

@@ -10,10 +10,10 @@ export const routines: Translations['routines'] = {
   },
   scenarios: {
     brows: { title: '眉眼小憩', description: '暂时放下屏幕，从眉头到太阳穴，歇一小会儿。' },
-    forehead: { title: '额头舒展', description: '专注许久之后，向上、向外慢慢推开额头。' },
+    forehead: { title: '额头舒展', description: '专注许久之后，向上、向外慢慢舒展额头。' },
     cheeks: { title: '双颊轻抚', description: '从面部中央到耳前，动作轻柔而舒缓。' },
-    mouth: { title: '唇周放松', description: '说了一天的话，用细小的动作照顾一下唇周。' },
-    jaw: { title: '下颌放松', description: '松开牙关，留几分钟给咀嚼的肌肉。' },
+    mouth: { title: '唇周放松', description: '说了一天的话，用轻巧的动作放松唇周。' },
+    jaw: { title: '下颌放松', description: '松开牙关，花几分钟放松咬肌。' },
     morning: { title: '晨间唤醒', description: '从下颌到额头过一遍，早间护肤时顺手完成。' },
     evening: {
       title: '晚间全脸放松',
@@ -48,7 +48,7 @@ export const routines: Translations['routines'] = {
       oil: '面部护理油',
       tissue: '纸巾',
       tool: '干净、无缺口的刮痧板',
-      phone: '手机立在与眼同高处',
+      phone: '手机与眼睛齐平',
     },
   },
   toolGuide: {
