@@ -7,7 +7,7 @@ export const acupointTexts = {
     detail:
       'Rest the pad of one middle finger on the point. Press lightly to moderately for 4 seconds, then release for 2.',
     caution:
-      "Don't pinch or scrape here, because the skin marks easily. After an injection in this area, wait at least 2 weeks and ask your injector.",
+      'Don’t pinch or scrape here, because the skin marks easily. After an injection in this area, wait at least 2 weeks and ask your injector.',
   },
   'EX-HN5': {
     name: 'Taiyang',
@@ -37,7 +37,7 @@ export const acupointTexts = {
     detail:
       'Close your eyes and set your index finger pads on the brow bone. Press gently for 4 seconds, then release for 2.',
     caution:
-      "Wipe oil off your fingers so they can't slip toward your eyes, and stay on the bone. A nerve and an artery surface here, so ease off if it feels tender.",
+      'Wipe oil off your fingers so they can’t slip toward your eyes, and stay on the bone. A nerve and an artery surface here, so ease off if it feels tender. Skip it if you have an eye infection or glaucoma, or had eye surgery recently.',
   },
   ST2: {
     name: 'Sibai',
@@ -47,7 +47,7 @@ export const acupointTexts = {
     detail:
       'Settle your index finger pads into the dips. Press lightly against the bone for 4 seconds, then release for 2.',
     caution:
-      'Stay below the rim of the eye socket. A nerve and an artery surface here, so let go if your lip or teeth tingle.',
+      'Stay below the rim of the eye socket. A nerve and an artery surface here, so let go if your lip or teeth tingle. Skip it if you have an eye infection or glaucoma, or had eye surgery recently.',
   },
   ST6: {
     name: 'Jiache',
@@ -57,7 +57,7 @@ export const acupointTexts = {
     detail:
       'Let your teeth part. Press the muscle with your middle finger pads for 4 seconds, building to a comfortable pressure, then release for 2.',
     caution:
-      "Don't clench while you press. Skip it if your jaw locks, or if you have a dental infection or a swollen salivary gland.",
+      'Don’t clench while you press. Skip it if your jaw locks, or if you have a dental infection or a swollen salivary gland.',
   },
   GB14: {
     name: 'Yangbai',
@@ -77,7 +77,7 @@ export const acupointTexts = {
     detail:
       'Close your eyes and rest your middle finger pads on the front of the brow bone. Press gently for 4 seconds, then release for 2.',
     caution:
-      'Never hook a finger under the brow bone. A nerve lies just beneath the skin, so ease off if it tingles.',
+      'Never hook a finger under the brow bone. A nerve lies just beneath the skin, so ease off if it tingles. Skip it if you have an eye infection or glaucoma, or had eye surgery recently.',
   },
   TE23: {
     name: 'Sizhukong',
@@ -86,7 +86,8 @@ export const acupointTexts = {
       'Follow each eyebrow to its outer tip, near the temple, and feel for a shallow dip in the bone.',
     detail:
       'Rest your middle finger pads in the dips. Press lightly against the bone for 4 seconds, then release for 2.',
-    caution: "Stay on the bone, and don't drag the skin of your eyelid.",
+    caution:
+      'Stay on the bone, and don’t drag the skin of your eyelid. Skip it if you have an eye infection or glaucoma, or had eye surgery recently.',
   },
   BL1: {
     name: 'Jingming',
@@ -96,7 +97,7 @@ export const acupointTexts = {
     detail:
       'Keep your eyes closed. With clean, dry finger pads, press very lightly toward the bone of your nose for 4 seconds, then release for 2.',
     caution:
-      'Take contact lenses out first. Never press the eyeball or use a tool; an artery also runs close by. Skip it with an eye infection, glaucoma or recent eye surgery.',
+      'Take contact lenses out first. Never press the eyeball or use a tool; an artery also runs close by. Skip it if you have an eye infection or glaucoma, or had eye surgery recently.',
   },
   GB1: {
     name: 'Tongziliao',
@@ -106,7 +107,7 @@ export const acupointTexts = {
     detail:
       'Close your eyes and place your ring finger pads on the bone. Press lightly without sliding for 4 seconds, then release for 2.',
     caution:
-      "The skin is thin, so don't drag it or use the tip of a tool. Stay on the bone. Skip it with an eye infection, glaucoma or recent eye surgery.",
+      'The skin is thin, so don’t drag it or use the tip of a tool. Stay on the bone. Skip it if you have an eye infection or glaucoma, or had eye surgery recently.',
   },
   ST3: {
     name: 'Juliao',
@@ -135,7 +136,7 @@ export const acupointTexts = {
     detail:
       'Relax your lips. Press both sides gently with your index finger pads for 4 seconds, then release for 2.',
     caution:
-      'An artery runs close by, so move off any pulse you feel. Skip it with a cold sore, cracked mouth corners or recent lip filler.',
+      'An artery runs close by, so move off any pulse you feel. Skip it if you have a cold sore, cracked mouth corners or recent lip filler.',
   },
   CV24: {
     name: 'Chengjiang',
@@ -165,7 +166,7 @@ export const acupointTexts = {
     detail:
       'Lay the flat pad of one index finger in the groove. Press lightly for 4 seconds, then release for 2.',
     caution:
-      'Firm pressure hurts here, so never use a fingernail. Skip it with a cold sore. This is not first aid: if someone collapses, call emergency services.',
+      'Firm pressure hurts here, so never use a fingernail. Skip it if you have a cold sore. This is not first aid: if someone collapses, call emergency services.',
   },
   LI19: {
     name: 'Kouheliao',
@@ -175,7 +176,7 @@ export const acupointTexts = {
     detail:
       'Relax your upper lip. Press both sides lightly with your index finger pads for 4 seconds, then release for 2.',
     caution:
-      'Gums and tooth roots lie underneath, so stay light. Skip it with a cold sore, sore braces or recent lip filler.',
+      'Gums and tooth roots lie underneath, so stay light. Skip it if you have a cold sore, soreness from braces or recent lip filler.',
   },
   'EX-HN8': {
     name: 'Shangyingxiang',
@@ -185,7 +186,7 @@ export const acupointTexts = {
     detail:
       'Rest an index finger pad on each side. Press lightly for 4 seconds, then release for 2, breathing through your nose.',
     caution:
-      "Don't pinch your nose shut. Skip it if you have a nosebleed, or after nose surgery or filler.",
+      'Don’t pinch your nose shut. Skip it if you have a nosebleed, or after nose surgery or filler.',
   },
   'M-HN18': {
     name: 'Jiachengjiang',
@@ -243,7 +244,7 @@ export const acupointTexts = {
     detail:
       'With your mouth slightly open, glide a finger pad lightly across the upper cheek and finish at this dip.',
     caution:
-      "An artery runs close by, so don't hold pressure here. Skip it if you have an ear infection.",
+      'An artery runs close by, so don’t hold pressure here. Skip it if you have an ear infection.',
   },
   SI19: {
     name: 'Tinggong',
@@ -253,7 +254,7 @@ export const acupointTexts = {
     detail:
       'With your mouth slightly open, glide a finger pad lightly from the middle of the cheek, finishing just before the ear.',
     caution:
-      'Stay light, as an artery runs close by, and put nothing in the ear canal. Skip it with an ear infection or a new piercing.',
+      'Stay light, as an artery runs close by, and put nothing in the ear canal. Skip it if you have an ear infection or a new piercing.',
   },
   GB2: {
     name: 'Tinghui',
@@ -263,7 +264,7 @@ export const acupointTexts = {
     detail:
       'Keep your jaw loose. Glide a finger pad lightly up from the jaw and finish in front of the earlobe.',
     caution:
-      'Stay light, as an artery runs close by. Skip it with an ear infection, or if your jaw hurts or locks.',
+      'Stay light, as an artery runs close by. Skip it if you have an ear infection, or if your jaw hurts or locks.',
   },
   TE22: {
     name: 'Erheliao',
@@ -278,7 +279,7 @@ export const acupointTexts = {
     name: 'Yifeng',
     summary: 'Behind the earlobe',
     location:
-      "Fold your earlobe forward. The point is in the hollow behind it, between the jaw and the rounded bone behind the ear. It can't be seen from the front, so the marker only shows its height.",
+      'Fold your earlobe forward. The point is in the hollow behind it, between the jaw and the rounded bone behind the ear. It can’t be seen from the front, so the marker only shows its height.',
     detail:
       'The nerve that moves your face runs beneath this point, so it is shown for reference only.',
     caution:
@@ -300,7 +301,7 @@ export const acupointTexts = {
       'On the bony rim under each eye, one quarter of the way in from its outer end. Find it by sight, not by touch.',
     detail:
       'This point lies right next to the eyeball, so it is shown for reference only and no routine uses it.',
-    caution: "Don't press here or use a tool. The area bruises and swells easily.",
+    caution: 'Don’t press here or use a tool. The area bruises and swells easily.',
   },
   GV25: {
     name: 'Suliao',
@@ -310,7 +311,7 @@ export const acupointTexts = {
     detail:
       'There is only soft cartilage under this point, with no bone to support pressure, so it is shown for reference only.',
     caution:
-      'Do no more than touch it, and never use a tool. Leave it alone with a nosebleed, or after a nose injury, surgery or filler.',
+      'Do no more than touch it, and never use a tool. Leave it alone if you have a nosebleed, or after a nose injury, surgery or filler.',
   },
   GV27: {
     name: 'Duiduan',
