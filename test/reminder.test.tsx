@@ -81,7 +81,7 @@ describe('the daily reminder', () => {
   it('moves to a time from the native picker', async () => {
     const reminders = await renderReminder(ENABLED_OPTIONS);
 
-    await pressControl('radio', 'Another time');
+    await pressControl('radio', 'Custom time');
     await pickNativeTime(new Date(2027, 0, 9, 0, 5));
 
     expect(reminders.state.scheduledReminder?.time).toEqual({ hour: 0, minute: 5 });

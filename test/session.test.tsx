@@ -143,7 +143,7 @@ describe('speech', () => {
     for (let index = 0; index < 5; index++) await pressButton('ステップをスキップ');
 
     expect(speech.getUtterances().at(-1)).toEqual({
-      text: 'ヨウハクを押す。眉の中央から親指の幅だけ上を。',
+      text: 'ヨウハクを押す。眉の中央の、少し上を軽く。',
       locale: 'ja',
     });
   });

@@ -86,7 +86,7 @@ describe.each(LOCALES)('%s step strings', (locale) => {
   it.each(SCENARIO_IDS)('say to wipe the fingertips before the first %s press by hand', (id) => {
     const firstPress = getRoutineSteps(id, 'hands').find(({ phase }) => phase === 'acupressure');
 
-    expect(firstPress && translate(firstPress.instructionKey)).toMatch(/Wipe|擦净|オイルをふき/);
+    expect(firstPress && translate(firstPress.instructionKey)).toMatch(/Wipe|擦净|指をふいて/);
   });
 
   it('name each pressed point as the acupoint list does', () => {

@@ -36,7 +36,7 @@ it('check 2: a free user who selects Tool sees the steps by phase and the prepar
   expect(titleElements.flatMap(({ children }) => children)).toEqual(expectedTitles);
   expect(screen.getAllByText('6 reps · Tool')).toHaveLength(4);
   expect(screen.getByText('Facial oil')).toBeOnTheScreen();
-  expect(screen.getByText('Gua sha tool, clean and unchipped')).toBeOnTheScreen();
+  expect(screen.getByText('Clean, unchipped tool')).toBeOnTheScreen();
 });
 
 it('check 12: a French device shows the interface in English', async () => {

@@ -26,7 +26,7 @@ export function formatEntryCounts(
   favoriteCount: number,
   t: Translate,
 ): string | null {
-  const sessions = logCount === 0 ? null : t('profile.sessionCount', { count: logCount });
+  const sessions = logCount === 0 ? null : t('backup.sessionCount', { count: logCount });
   const favorites =
     favoriteCount === 0 ? null : t('backup.favoriteCount', { count: favoriteCount });
   if (sessions === null || favorites === null) return sessions ?? favorites;

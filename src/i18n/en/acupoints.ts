@@ -10,7 +10,7 @@ export const acupoints = {
   noResults: {
     title: 'No acupoints found',
     query: {
-      hint: 'Try a name like Yingxiang, a code like LI20, or a place like temple.',
+      hint: 'Try a name like Yingxiang, a code like LI20, or an area like temple.',
       reset: 'Show all acupoints',
     },
     area: {
@@ -55,9 +55,9 @@ export const acupoints = {
     explore: 'Explore acupoints',
     limitTitle: 'Free limit of %{limit} favorites reached',
     limitBody: {
-      one: "Remove one to make room. Subscriptions don't raise this limit; unlimited favorites came with Lifetime Plus, which is no longer sold.",
+      one: 'Remove one to make room. Subscriptions don’t raise this limit; unlimited favorites came with Lifetime Plus, which is no longer sold.',
       other:
-        "Remove %{count} to make room. Subscriptions don't raise this limit; unlimited favorites came with Lifetime Plus, which is no longer sold.",
+        'Remove %{count} to make room. Subscriptions don’t raise this limit; unlimited favorites came with Lifetime Plus, which is no longer sold.',
     },
     manage: 'Manage favorites',
   },

@@ -2,6 +2,7 @@ export const backup = {
   title: 'Backup',
   heading: 'Keep your history safe',
   introduction: 'Your sessions and favorites are stored only on this phone.',
+  sessionCount: { one: '%{count} session', other: '%{count} sessions' },
   favoriteCount: { one: '%{count} favorite', other: '%{count} favorites' },
   bothCounts: '%{sessions} and %{favorites}',
   purchasesNote: 'A backup never includes purchases. On a new phone, use Restore purchases.',

@@ -1,7 +1,7 @@
 export const camera = {
   faceLost: {
     title: 'Bring your face into the frame',
-    hint: 'Paused. Lower your hands or add light.',
+    hint: 'Paused. Lower hands or add light.',
   },
   error: {
     title: 'The camera didn’t start',

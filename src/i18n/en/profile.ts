@@ -14,7 +14,7 @@ export const profile = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     emptyTitle: 'Your history starts here',
-    emptyMessage: 'Guided sessions are saved here. One a week keeps your streak going.',
+    emptyMessage: 'Guided sessions are saved here. One a week keeps your streak.',
     browseRoutines: 'Browse routines',
   },
   log: {

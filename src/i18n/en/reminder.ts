@@ -7,7 +7,7 @@ export const reminder = {
   status: { off: 'Off', blocked: 'Not allowed' },
   time: 'Time',
   presets: { morning: 'Morning', midday: 'Midday', evening: 'Evening', bedtime: 'Before bed' },
-  customTime: 'Another time',
+  customTime: 'Custom time',
   blocked: {
     title: 'Notifications are off',
     message: 'To get your reminder, allow notifications in Settings.',

@@ -58,12 +58,12 @@ export const routines = {
   preparation: {
     title: 'Preparation',
     items: {
-      wash: 'Clean hands and face',
+      wash: 'Clean hands, face',
       eyewear: 'No glasses or contacts',
       hair: 'Hair back',
       oil: 'Facial oil',
       tissue: 'Tissue',
-      tool: 'Gua sha tool, clean and unchipped',
+      tool: 'Clean, unchipped tool',
       phone: 'Phone at eye level',
     },
   },

@@ -33,6 +33,7 @@ export const session = {
       hint: 'Wipe the oil off your fingertips first.',
     },
   },
+  notSaved: 'You skipped every step, so nothing was saved.',
   endConfirmation: {
     title: 'End this session?',
     completedSteps: {

@@ -33,7 +33,7 @@ export const steps = {
       title: 'Center forehead',
       instruction: 'From between the brows, straight up.',
     },
-    foreheadUpwardSide: { title: 'Brow to hairline', instruction: 'From mid-brow, straight up.' },
+    foreheadUpwardSide: { title: 'Forehead upward', instruction: 'From mid-brow, straight up.' },
     foreheadOutward: { title: 'Forehead sweep', instruction: 'From the center to the temples.' },
   },
   tool: {
@@ -67,8 +67,8 @@ export const steps = {
       instruction: 'Long edge, up from between the brows.',
     },
     foreheadUpwardSide: {
-      leftTitle: 'Brow to hairline, left',
-      rightTitle: 'Brow to hairline, right',
+      leftTitle: 'Forehead upward, left',
+      rightTitle: 'Forehead upward, right',
       instruction: 'Long edge, up from mid-brow.',
     },
     foreheadOutward: {

@@ -12,7 +12,7 @@ export const acupoints: Translations['acupoints'] = {
   noResults: {
     title: 'ツボが見つかりません',
     query: {
-      hint: '名前（げいこう）、コード（LI20）、部位（こめかみ）などで検索してみてください。',
+      hint: '名前（げいこう）、コード（LI20）、部位（こめかみ）などで探せます。',
       reset: 'すべてのツボを表示',
     },
     area: {
@@ -38,9 +38,9 @@ export const acupoints: Translations['acupoints'] = {
       referenceOnly: '押さないツボ',
     },
     routines: 'このツボを使うコース',
-    onStroke: 'なでる動きで通ります',
+    onStroke: 'なでるときに通るツボ',
     find: '自分の顔で探す',
-    findLockedHint: 'このツボのライブ表示は、「ツボマップのすべて」に含まれます。',
+    findLockedHint: 'このツボのライブ表示は、ツボマップ完全版に含まれます。',
   },
   faceGuideHint: '明るい場所で、スマホを目の高さに。',
   favorites: {

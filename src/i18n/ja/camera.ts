@@ -3,7 +3,7 @@ import type { Translations } from '@/i18n/translations';
 export const camera: Translations['camera'] = {
   faceLost: {
     title: '顔を枠内に合わせてください',
-    hint: '一時停止中です。\n手を下ろすか、明るい場所へ。',
+    hint: '手を下ろすか、明るい場所へ。',
   },
   error: {
     title: 'カメラを起動できません',

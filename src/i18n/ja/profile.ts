@@ -22,7 +22,7 @@ export const profile: Translations['profile'] = {
   },
   log: {
     title: '記録の詳細',
-    feedback: '感想とメモ',
+    feedback: '気分とメモ',
     clear: 'クリア',
     delete: '記録を削除',
     deleteTitle: '記録を削除しますか？',

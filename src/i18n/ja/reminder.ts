@@ -3,15 +3,15 @@ import type { Translations } from '@/i18n/translations';
 export const reminder: Translations['reminder'] = {
   title: 'リマインダー',
   toggle: '毎日お知らせする',
-  heading: 'ケアを毎日の習慣に',
+  heading: 'ケアを習慣に',
   explanation: 'お知らせは1日1回だけ。休むのもケアのうち、自分のペースでどうぞ。',
   status: { off: 'オフ', blocked: '未許可' },
   time: '時刻',
   presets: { morning: '朝', midday: '昼', evening: '夕方', bedtime: '寝る前' },
-  customTime: 'ほかの時刻',
+  customTime: '時刻を指定',
   blocked: {
     title: '通知がオフです',
-    message: '端末の設定でJadelineの通知を許可すると、お知らせが届きます。',
+    message: '「設定」でJadelineの通知を許可すると、お知らせが届きます。',
   },
   updateFailed: 'リマインダーを更新できませんでした。',
   notification: {

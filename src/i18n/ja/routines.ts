@@ -58,11 +58,11 @@ export const routines: Translations['routines'] = {
     title: '準備するもの',
     items: {
       wash: '手と顔を洗う',
-      eyewear: 'メガネ・コンタクトを外す',
+      eyewear: '眼鏡・コンタクトを外す',
       hair: '前髪を上げる',
       oil: 'フェイスオイル',
       tissue: 'ティッシュ',
-      tool: '清潔で欠けのないかっさプレート',
+      tool: '清潔で欠けのないかっさ',
       phone: 'スマホを目の高さに',
     },
   },

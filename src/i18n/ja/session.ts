@@ -35,6 +35,7 @@ export const session: Translations['session'] = {
       hint: '先に指のオイルをふき取ります。',
     },
   },
+  notSaved: 'すべてスキップしたため、記録には残りません。',
   endConfirmation: {
     title: 'ケアを終了しますか？',
     completedSteps: 'ここまでに完了した%{count}ステップは、ケアの記録に残ります。',

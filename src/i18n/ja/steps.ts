@@ -14,7 +14,7 @@ export const steps: Translations['steps'] = {
   },
   hands: {
     jawline: { title: 'フェイスライン', instruction: 'あご先から耳の前へなでます。' },
-    masseterCircles: { title: 'エラをくるくる', instruction: '奥歯を離し、ゆっくり回します。' },
+    masseterCircles: { title: 'エラをくるくる', instruction: '奥歯を離して、ゆっくりと。' },
     masseter: { title: 'エラから上へ', instruction: '頬骨の下まで、なで上げます。' },
     lowerLip: { title: '唇の下', instruction: '中央から口角へなでます。' },
     upperLip: { title: '唇の上', instruction: '鼻の下から口角へなでます。' },
@@ -33,7 +33,7 @@ export const steps: Translations['steps'] = {
     jawline: {
       leftTitle: '左のフェイスライン',
       rightTitle: '右のフェイスライン',
-      instruction: 'くぼみを当て、あご先から耳へ。',
+      instruction: 'くぼみで、あご先から耳へ。',
     },
     masseter: {
       leftTitle: '左のエラから上へ',
@@ -43,17 +43,17 @@ export const steps: Translations['steps'] = {
     lowerCheek: {
       leftTitle: '左頬の下側',
       rightTitle: '右頬の下側',
-      instruction: '長いふちで、口角の横から耳へ。',
+      instruction: '長いふちで、口の横から耳へ。',
     },
     cheekbone: {
       leftTitle: '左の頬骨ライン',
       rightTitle: '右の頬骨ライン',
-      instruction: '長いふちで、小鼻の横から耳へ。',
+      instruction: '長いふちで、鼻の横から耳へ。',
     },
     brow: {
       leftTitle: '左の眉ライン',
       rightTitle: '右の眉ライン',
-      instruction: 'くぼみを骨に当て、そっと外へ。',
+      instruction: 'くぼみを骨に当てて、外へ。',
     },
     foreheadUpwardCenter: { title: 'おでこの中央', instruction: '長いふちで、眉間から上へ。' },
     foreheadUpwardSide: {
@@ -103,7 +103,7 @@ export const steps: Translations['steps'] = {
     GB14: {
       title: '陽白を押す',
       spokenTitle: 'ヨウハクを押す',
-      instruction: '眉の中央から親指の幅だけ上を。',
+      instruction: '眉の中央の、少し上を軽く。',
     },
     'EX-HN4': {
       title: '魚腰を押す',
@@ -138,7 +138,7 @@ export const steps: Translations['steps'] = {
     ST7: {
       title: '下関を押す',
       spokenTitle: 'ゲカンを押す',
-      instruction: '口を軽く閉じ、耳の前のくぼみを。',
+      instruction: '口を閉じ、耳の前のくぼみを。',
     },
     LI19: {
       title: '禾髎を押す',
@@ -147,10 +147,10 @@ export const steps: Translations['steps'] = {
     },
   },
   wipeAndPress: {
-    'EX-HN3': '指のオイルをふき、眉間を。',
-    LI20: '指のオイルをふき、小鼻の横を。',
-    BL2: '指のオイルをふき、眉がしらの骨を。',
-    ST6: '指のオイルをふき、エラの少し上を。',
-    CV24: '指のオイルをふき、唇の下を。',
+    'EX-HN3': '指をふいて、眉間を押します。',
+    LI20: '指をふいて、小鼻の横を。',
+    BL2: '指をふいて、眉がしらの骨を。',
+    ST6: '指をふいて、エラの少し上を。',
+    CV24: '指をふいて、唇の下を軽く。',
   },
 };

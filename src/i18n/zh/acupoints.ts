@@ -29,7 +29,7 @@ export const acupoints: Translations['acupoints'] = {
     durations: {
       press: '按压 %{reps} 次，每次 %{tempoSec} 秒',
       strokeWaypoint: '轻抚 %{reps} 次，每次 %{tempoSec} 秒',
-      referenceOnly: '不作按压',
+      referenceOnly: '请勿按压',
     },
     routines: '用到这个穴位的跟练',
     onStroke: '按摩路线经过此穴',
@@ -48,7 +48,7 @@ export const acupoints: Translations['acupoints'] = {
     aboveLimit: '现有收藏都会保留。如需添加新的收藏，请先减少到 %{count} 个或更少。',
     empty: '轻点任意穴位的爱心，即可收藏到这里。',
     explore: '浏览穴位',
-    limitTitle: '已达到 %{limit} 个免费收藏上限',
+    limitTitle: '免费收藏已达 %{limit} 个上限',
     limitBody:
       '移除 %{count} 个后即可继续收藏。订阅不会提高这个上限。无限收藏是 Plus 永久版的权益，永久版现已停售。',
     manage: '管理收藏',

@@ -17,7 +17,7 @@ export const profile: Translations['profile'] = {
     nextMonth: '下个月',
     emptyTitle: '从第一次护理开始',
     emptyMessage: '完成跟练后，记录会保存在这里。每周做一次，连续周数就不会中断。',
-    browseRoutines: '去看看跟练',
+    browseRoutines: '浏览跟练',
   },
   log: {
     title: '记录详情',

@@ -8,14 +8,14 @@ export const reminder: Translations['reminder'] = {
   status: { off: '已关闭', blocked: '未允许通知' },
   time: '提醒时间',
   presets: { morning: '早晨', midday: '午间', evening: '傍晚', bedtime: '睡前' },
-  customTime: '其他时间',
+  customTime: '自定义',
   blocked: {
     title: '通知未开启',
-    message: '请在系统设置中允许 Jadeline 发送通知，之后提醒会自动开始。',
+    message: '请在“设置”中允许 Jadeline 发送通知，即可收到提醒。',
   },
   updateFailed: '未能更新每日提醒。',
   notification: {
     title: '留几分钟给自己',
-    body: '选一组跟练，放松一下面部吧。',
+    body: '选一套跟练，放松一下面部吧。',
   },
 };

@@ -47,7 +47,7 @@ export const routines: Translations['routines'] = {
       hair: '拢起头发',
       oil: '面部护理油',
       tissue: '纸巾',
-      tool: '干净、无缺口的刮痧板',
+      tool: '干净无缺口的刮痧板',
       phone: '手机与眼睛齐平',
     },
   },

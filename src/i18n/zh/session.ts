@@ -35,6 +35,7 @@ export const session: Translations['session'] = {
       hint: '请先擦掉指腹上的油。',
     },
   },
+  notSaved: '所有步骤都已跳过，本次未保存记录。',
   endConfirmation: {
     title: '要结束这次跟练吗？',
     completedSteps: '已完成的 %{count} 步会存入护理记录。',

@@ -3,8 +3,8 @@ import type { Translations } from '@/i18n/translations';
 export const subscription: Translations['subscription'] = {
   productName: 'Jadeline 跟练会员',
   headlines: {
-    guided: '每个动作，都画在你的脸上',
-    fullMap: '每个穴位，都标在你的脸上',
+    guided: '每个动作，\n都画在你的脸上',
+    fullMap: '每个穴位，\n都标在你的脸上',
   },
   benefits: {
     guided: '全部 %{routineCount} 套面部追踪跟练',
