@@ -45,7 +45,7 @@ export function StepPreview({ step }: { step: RoutineStep }): ReactNode {
       {acupointId !== null && (
         <TextLink
           label={t('routines.aboutAcupoint')}
-          onPress={() => navigation.navigate('AcupointDetail', { acupointId })}
+          onPress={() => navigation.navigate('AcupointDetail', { acupointId }, { pop: true })}
         />
       )}
     </View>
