@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
+import type { Method } from '@/content/methods';
 import { getScenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
 import { getShortDateFormat } from '@/domain/calendar';
@@ -13,16 +15,30 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSessionLogs } from '@/hooks/useSessionLogs';
 import { useToday } from '@/hooks/useToday';
 
+import { METHOD_ICONS } from './methodIcons';
 import { RepeatButton } from './RepeatButton';
+
+function MethodLabel({ method }: { method: Method }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.method}>
+      <Icon name={METHOD_ICONS[method]} size={13} color="accent" />
+      <Text variant="caption" color="textBody">
+        {t(`routines.methods.${method}`)}
+      </Text>
+    </View>
+  );
+}
 
 interface BannerProps {
   title: string;
   subtitle: string;
-  methodName?: string;
+  method?: Method;
   action?: ReactNode;
 }
 
-function Banner({ title, subtitle, methodName, action }: BannerProps): ReactNode {
+function Banner({ title, subtitle, method, action }: BannerProps): ReactNode {
   const isLargeText = useIsLargeText();
 
   return (
@@ -35,11 +51,7 @@ function Banner({ title, subtitle, methodName, action }: BannerProps): ReactNode
             <Text variant="caption" color="textBody">
               {subtitle}
             </Text>
-            {methodName !== undefined && (
-              <Text variant="label" color="jade">
-                {methodName}
-              </Text>
-            )}
+            {method && <MethodLabel method={method} />}
           </View>
         </View>
         {action}
@@ -70,23 +82,25 @@ export function LastSessionBanner(): ReactNode {
     <Banner
       title={t('routines.lastSession.title', { date: formatDate(logDate, dateFormat) })}
       subtitle={t(getScenario(scenarioId).titleKey)}
-      methodName={t(`routines.methods.${method}`)}
+      method={method}
       action={<RepeatButton scenarioId={scenarioId} method={method} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center' },
+  banner: { flexDirection: 'row' },
   content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: spacing.sm,
   },
   // The action moves to its own line when the titles would be narrower than flexBasis.
   titles: { flexGrow: 1, flexBasis: 140 },
   fullWidth: { flexBasis: '100%' },
-  subtitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  subtitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  method: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/common/Chip';
-import type { IconName } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
 import type { Preparation, PreparationItemId } from '@/content/preparation';
 import { useTranslation } from '@/context/LocaleProvider';
@@ -30,7 +30,12 @@ export function PreparationSection({ items }: { items: readonly Preparation[] })
     >
       <View style={styles.items}>
         {items.map(({ itemId, itemKey }) => (
-          <Chip key={itemId} icon={ITEM_ICONS[itemId]} label={t(itemKey)} />
+          <View key={itemId} style={styles.item}>
+            <Icon name={ITEM_ICONS[itemId]} size={16} color="accent" />
+            <Text variant="label" style={styles.label}>
+              {t(itemKey)}
+            </Text>
+          </View>
         ))}
       </View>
     </Section>
@@ -38,5 +43,15 @@ export function PreparationSection({ items }: { items: readonly Preparation[] })
 }
 
 const styles = StyleSheet.create({
-  items: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  items: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  // Two columns; an item that is wider than its column takes the whole row.
+  item: {
+    minWidth: '50%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingRight: spacing.xs,
+  },
+  label: { flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export function ToolGuideSection(): ReactNode {
             </View>
           </View>
         ))}
-        <Text>{t('routines.toolGuide.excludedAreas')}</Text>
+        <Text variant="label">{t('routines.toolGuide.excludedAreas')}</Text>
         <Notice tone="amber" message={t('routines.toolGuide.handsInstead')} />
       </Card>
     </Section>
