@@ -28,6 +28,8 @@ export function FaceGuide({
 }: FaceGuideProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
+  // In the compact layout, a wrapped prompt would leave the oval smaller than a face.
+  const maxFontScale = isCompact ? 1 : MAX_CAMERA_FONT_SCALE;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.guide]}>
@@ -50,7 +52,7 @@ export function FaceGuide({
           <Text
             variant={isCompact ? 'button' : 'heading'}
             align="center"
-            maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {title ?? t('camera.faceLost.title')}
           </Text>
@@ -58,7 +60,7 @@ export function FaceGuide({
             variant="bodyLarge"
             color="amber"
             align="center"
-            maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {hint ?? t('camera.faceLost.hint')}
           </Text>

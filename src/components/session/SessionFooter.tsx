@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Gradient, type GradientStop } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/config/theme';
@@ -9,7 +10,6 @@ import { useTranslation } from '@/context/LocaleProvider';
 import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { SessionController } from '@/hooks/useSessionTimer';
 
-import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { StepPanel } from './StepPanel';
 
 const CONTROL_SIZE = 56;

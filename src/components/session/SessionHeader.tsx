@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Gradient, type GradientStop } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
@@ -12,7 +13,9 @@ import { getCurrentStep, type SessionState } from '@/domain/sessionState';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
 import { SegmentedProgress } from './SegmentedProgress';
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
+
+/** Keeps the longest phase label on one line between the buttons. */
+const MAX_PHASE_FONT_SCALE = 1.1;
 
 const SCRIM_STOPS: readonly GradientStop[] = [
   { offset: 0, color: 'backgroundEnd', opacity: 0.92 },
@@ -70,7 +73,7 @@ export function SessionHeader({ state, routineProgress, onEnd }: SessionHeaderPr
             variant="bodyLarge"
             color="textPrimary"
             align="center"
-            maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
+            maxFontSizeMultiplier={isCompact ? 1 : MAX_PHASE_FONT_SCALE}
           >
             {t('session.position', {
               phase: t(`session.shortPhases.${getCurrentStep(state).phase}`),

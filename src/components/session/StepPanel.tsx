@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing, type Tone } from '@/config/theme';
 import { typography } from '@/config/typography';
@@ -18,12 +19,12 @@ import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { Translate } from '@/i18n/translator';
 
 import { PacingRing } from './PacingRing';
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 
 const RING_SIZE = 68;
 const COMPACT_RING_SIZE = 52;
 /** Fits the longest instruction at 320 pt, so that the panel's height is the same in every step. */
 const INSTRUCTION_LINE_COUNT = 2;
+const NO_BREAK_SPACE = '\u00A0';
 
 function formatCounter(state: SessionState, t: Translate): string {
   const step = getCurrentStep(state);
@@ -41,6 +42,11 @@ function formatAnnouncement(state: SessionState, t: Translate): string {
     title: t(step.titleKey),
     instruction: t(step.instructionKey),
   });
+}
+
+/** Starts each sentence on its own line and keeps the last two words together. */
+function formatInstruction(instruction: string): string {
+  return instruction.replace('. ', '.\n').replace(/ (?=\S+$)/, NO_BREAK_SPACE);
 }
 
 function StepCounter({ state, tone }: { state: SessionState; tone: Tone }): ReactNode {
@@ -104,7 +110,7 @@ export function StepPanel({ state, progress }: StepPanelProps): ReactNode {
           {t(step.titleKey)}
         </Text>
         <Text variant="bodyLarge" color="textPrimary" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
-          {t(step.instructionKey)}
+          {formatInstruction(t(step.instructionKey))}
         </Text>
       </View>
     </View>
@@ -117,7 +123,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     paddingLeft: spacing.xl,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.screen,
+    marginBottom: spacing.xs,
   },
   compactPanel: { gap: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.xs },
   text: { flex: 1 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -10,8 +11,6 @@ import { sizes, spacing } from '@/config/theme';
 import type { Method } from '@/content/methods';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-
-import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 
 const TILE_SIZE = 92;
 
@@ -50,7 +49,12 @@ function ToolTips(): ReactNode {
     return (
       <View key={name} style={styles.tip}>
         <Icon name={icon} size={22} color={isCaution ? 'amber' : 'jade'} />
-        <Text variant="bodyLarge" color={isCaution ? 'amber' : 'textBody'} style={styles.tipText}>
+        <Text
+          variant="bodyLarge"
+          color={isCaution ? 'amber' : 'textBody'}
+          maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
+          style={styles.tipText}
+        >
           {t(`session.toolSwitch.tool.${name}`)}
         </Text>
       </View>
@@ -75,13 +79,18 @@ export function ToolSwitchCard({ nextTool, onContinue }: ToolSwitchCardProps): R
       <Pressable accessible={false} hitSlop={spacing.xl} onPress={onContinue} style={styles.card}>
         <SwitchIllustration nextTool={nextTool} size={isCompact ? sizes.button : TILE_SIZE} />
         <View style={styles.text}>
-          <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
+          <Text
+            role="heading"
+            variant={isCompact ? 'heading' : 'title'}
+            align="center"
+            maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
+          >
             {title}
           </Text>
           {nextTool === 'tool' ? (
             <ToolTips />
           ) : (
-            <Text variant="bodyLarge" align="center">
+            <Text variant="bodyLarge" align="center" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
               {t('session.toolSwitch.hands.hint')}
             </Text>
           )}
