@@ -15,7 +15,10 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode
   const { t } = useTranslation();
 
   return (
-    <Screen footer={<Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}>
+    <Screen
+      isFooterAlwaysPinned
+      footer={<Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}
+    >
       <StatusMessage
         icon={cause === 'storage' ? 'file-tray-full-outline' : 'alert-circle-outline'}
         tone="amber"

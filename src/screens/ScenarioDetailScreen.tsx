@@ -31,6 +31,7 @@ export function ScenarioDetailScreen({ route }: RootScreenProps<'ScenarioDetail'
   return (
     <Screen
       header={<NavigationBar title={t(scenario.titleKey)} isFloating />}
+      isFooterAlwaysPinned
       footer={
         <Button
           label={t('routines.start')}

@@ -18,6 +18,7 @@ export function CameraError({ onRetry }: { onRetry: () => void }): ReactNode {
   return (
     <Screen
       header={<View style={styles.topBarSpace} />}
+      isFooterAlwaysPinned
       footer={<Button icon="refresh" label={t('common.retry')} onPress={onRetry} />}
     >
       <StatusMessage

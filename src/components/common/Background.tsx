@@ -11,17 +11,24 @@ const BACKGROUND_STOPS: readonly GradientStop[] = [
   { offset: 1, color: 'backgroundEnd' },
 ];
 
-function BackgroundRect({ y }: { y: number }): ReactNode {
+function BackgroundRect({ screenY }: { screenY: number }): ReactNode {
   const { height } = useWindowDimensions();
 
-  return <GradientRect direction="diagonal" stops={BACKGROUND_STOPS} y={y} height={height} />;
+  return (
+    <GradientRect
+      direction="diagonal"
+      stops={BACKGROUND_STOPS}
+      transform={`translate(0 ${-screenY})`}
+      height={height}
+    />
+  );
 }
 
 /** The gradient behind a Screen. */
 export function Background(): ReactNode {
   return (
     <SvgLayer>
-      <BackgroundRect y={0} />
+      <BackgroundRect screenY={0} />
     </SvgLayer>
   );
 }
@@ -37,7 +44,7 @@ interface BackgroundFadeProps {
 export function BackgroundFade({ screenY, stops, style }: BackgroundFadeProps): ReactNode {
   return (
     <MaskedSvgLayer stops={stops} style={style}>
-      <BackgroundRect y={-screenY} />
+      <BackgroundRect screenY={screenY} />
     </MaskedSvgLayer>
   );
 }

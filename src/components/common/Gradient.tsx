@@ -23,12 +23,12 @@ interface GradientProps {
   stops: readonly GradientStop[];
 }
 
-/** Must be a descendant of an Svg, which it fills unless `y` or `height` is set. */
+/** Must be a descendant of an Svg, which it fills unless `transform` or `height` is set. */
 export function GradientRect({
   direction,
   stops,
   ...rectProps
-}: GradientProps & Pick<RectProps, 'y' | 'height'>): ReactNode {
+}: GradientProps & Pick<RectProps, 'transform' | 'height'>): ReactNode {
   const gradientId = useId();
   const stopElements = stops.map(({ offset, color, opacity = 1 }) => (
     <Stop key={offset} offset={offset} stopColor={colors[color]} stopOpacity={opacity} />

@@ -9,6 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+/** Keeps a five-character Japanese label on one line at 320 pt. */
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; icon?: IconName }[];
@@ -41,7 +43,13 @@ export function SegmentedControl<Value extends string>({
             style={[styles.segment, isSelected && tones.accent]}
           >
             {icon && <Icon name={icon} size={18} color={color} />}
-            <Text variant="rowTitle" color={color} align="center" style={styles.label}>
+            <Text
+              variant="rowTitle"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Touchable>

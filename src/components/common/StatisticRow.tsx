@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/config/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Text } from './Text';
 
@@ -11,8 +12,10 @@ interface StatisticRowProps {
 
 /** Labelled values side by side. They wrap onto more lines at large font scales. */
 export function StatisticRow({ statistics }: StatisticRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
       {statistics.map(({ label, value }) => (
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.column}>
           <Text variant="title">{value}</Text>
@@ -24,6 +27,7 @@ export function StatisticRow({ statistics }: StatisticRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, columnGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   column: { flexGrow: 1, minWidth: '28%', alignItems: 'center' },
+  largeTextRow: { gap: spacing.lg },
 });

@@ -22,7 +22,7 @@ export function TextLink({
 }: TextLinkProps): ReactNode {
   return (
     <Touchable {...touchableProps} style={[styles.link, style]}>
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} align="center">
         {label}
       </Text>
     </Touchable>

@@ -45,7 +45,7 @@ export function NoteField({ initialNote, noteLength, onChange }: NoteFieldProps)
         style={styles.input}
       />
       <View style={styles.footer}>
-        <Text variant="caption" color="rose" style={styles.error}>
+        <Text variant="caption" color="rose">
           {errorMessage}
         </Text>
         <Text variant="caption" color={isTooLong ? 'rose' : 'textSecondary'}>
@@ -79,10 +79,10 @@ const styles = StyleSheet.create({
   },
   footer: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
-  error: { flex: 1 },
 });
