@@ -21,6 +21,8 @@ export interface AppDriver {
   /** Presses the topmost control whose accessible name contains `name`. */
   pressButton: (name: string | RegExp) => Promise<void>;
   openTab: (tab: 'Routines' | 'Acupoints' | 'Favorites' | 'Profile') => Promise<void>;
+  /** Centers the last element that contains `text` in its scroll view. */
+  scrollToText: (text: string) => Promise<void>;
   /** Writes screenshots/<language>-<width>/<name>.png. */
   captureScreen: (name: string) => Promise<void>;
   /** Removes and returns the errors logged so far, for a test that causes them. */
@@ -63,6 +65,11 @@ export const test = baseTest.extend<{ app: AppDriver }>({
         await pressButton(t('common.welcome.accept'));
       },
       openTab: (tab) => page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click(),
+      scrollToText: (text) =>
+        page
+          .getByText(text)
+          .last()
+          .evaluate((element) => element.scrollIntoView({ block: 'center' })),
       takeErrorMessages: () => errorMessages.splice(0),
       captureScreen: async (name) => {
         await page.waitForTimeout(TRANSITION_DURATION_MS);

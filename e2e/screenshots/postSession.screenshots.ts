@@ -23,7 +23,7 @@ test('post-session after a completed session', async ({ page, app }) => {
   await app.captureScreen('post-session');
 
   await page.getByRole('radio', { name: app.t('feedback.feelings.2') }).click();
-  await page.getByText('0 / 500').scrollIntoViewIfNeeded();
+  await app.scrollToText('0 / 500');
   await app.captureScreen('post-session-uncomfortable');
 });
 
@@ -37,7 +37,7 @@ test('post-session after a session that ended early', async ({ page, app }) => {
   const noteInput = page.getByRole('textbox');
   const note = app.t('routines.scenarios.cheeks.description');
   await noteInput.fill(''.padEnd(512, note));
-  await page.getByText('512 / 500').scrollIntoViewIfNeeded();
+  await app.scrollToText('512 / 500');
   await app.captureScreen('post-session-note-too-long');
 
   await noteInput.fill(note);

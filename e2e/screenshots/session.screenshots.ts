@@ -45,6 +45,7 @@ test('session interruptions', async ({ page, app }) => {
   await page.getByText(app.t('camera.faceLost.title')).waitFor();
   await app.captureScreen('session-face-lost');
 
+  await waitForTimerStart(page);
   await app.pressButton(app.t('session.controls.pause'));
   await app.pressButton(app.t('session.controls.mute'));
   await app.captureScreen('session-paused');

@@ -23,14 +23,14 @@ test('storage failure', async ({ page, app }) => {
 test('error boundary', async ({ page, app }) => {
   await page.goto('/');
   await expect(page.getByText(app.t('common.welcome.tagline'))).toBeVisible();
-  // The greeting on Routines reads the hour while it renders.
+  // The covers on Routines measure their paths while they render.
   await page.evaluate(() => {
-    Date.prototype.getHours = () => {
-      throw new Error('Clock is unavailable');
+    Math.hypot = () => {
+      throw new Error('Math.hypot is unavailable');
     };
   });
   await app.pressButton(app.t('common.welcome.accept'));
   await expect(page.getByText(app.t('common.failures.render.title'))).toBeVisible();
   await app.captureScreen('render-failure');
-  expect(app.takeErrorMessages().join()).toContain('Clock is unavailable');
+  expect(app.takeErrorMessages().join()).toContain('Math.hypot is unavailable');
 });
