@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { ACUPOINT_IDS } from '@/content/acupointIds';
 import { ACUPOINTS, getAcupoint } from '@/content/acupoints';
+import { LOCATION_SYNONYMS } from '@/content/locationSynonyms';
 import { en } from '@/i18n/en';
 import { ja } from '@/i18n/ja';
 import { zh } from '@/i18n/zh';
@@ -21,7 +22,10 @@ describe('names and codes', () => {
     'yíngxiāng',
     'yíngxiāng'.normalize('NFD'),
     '  YINGXIANG ',
+    'ying2xiang1',
+    'ying2 xiang1',
     'Yingxiang point',
+    'where is the yingxiang pressure point',
     'ying xiang xue',
     'welcome fragrance',
     'LI20',
@@ -34,9 +38,15 @@ describe('names and codes', () => {
     '迎香',
     '迎香穴',
     '迎香のツボ',
+    '迎香穴在哪里',
+    '迎香穴位置',
+    '迎香の位置',
+    '迎香（げいこう）',
     'げいこう',
     'ゲイコウ',
     'ｹﾞｲｺｳ',
+    'geikou',
+    'Geikō',
   ])('ranks LI20 first for %j', (query) => {
     expect(searchIds(query)[0]).toBe('LI20');
   });
@@ -55,6 +65,11 @@ describe('names and codes', () => {
     ['SJ23', 'TE23'],
     ['TB 23', 'TE23'],
     ['UB2', 'BL2'],
+    ['Stomach 6', 'ST6'],
+    ['large intestine 20', 'LI20'],
+    ['gall bladder 14', 'GB14'],
+    ['Triple Warmer 23', 'TE23'],
+    ['si4bai2', 'ST2'],
     ['ST06', 'ST6'],
     ['st 1', 'ST1'],
     ['ex hn 5', 'EX-HN5'],
@@ -75,6 +90,12 @@ describe('names and codes', () => {
     expect(searchIds('迎香', acupoints)).toEqual(['LI20', 'EX-HN8']);
   });
 
+  it('ranks a prefix of a displayed name before a prefix of another name', () => {
+    const acupoints = [getAcupoint('CV24'), getAcupoint('GV24')];
+
+    expect(searchIds('sh', acupoints)).toEqual(['GV24', 'CV24']);
+  });
+
   it('keeps the input order among matches of equal rank', () => {
     const acupoints = [getAcupoint('GB2'), getAcupoint('SI19')];
 
@@ -83,12 +104,19 @@ describe('names and codes', () => {
 });
 
 describe('IME composition', () => {
-  it.each(["ying'xiang", 'ying\u2006xi', '迎xiang', 'げいk', 'げいｋ'])(
-    'ranks LI20 first for the uncommitted text %j',
-    (query) => {
-      expect(searchIds(query)[0]).toBe('LI20');
-    },
-  );
+  it.each([
+    "ying'xiang",
+    'ying\u2006xi',
+    '迎xiang',
+    '迎香xu',
+    'げいk',
+    'げいｋ',
+    'けいこ',
+    '迎香のつ',
+    'yingxiang poi',
+  ])('ranks LI20 first for the uncommitted text %j', (query) => {
+    expect(searchIds(query)[0]).toBe('LI20');
+  });
 });
 
 describe('location words', () => {
@@ -99,12 +127,33 @@ describe('location words', () => {
     ['コメカミ', 'EX-HN5'],
     ['太陽穴', 'EX-HN5'],
     ['between brows', 'EX-HN3'],
+    ['between the eyebrows', 'EX-HN3'],
+    ["crow's feet", 'GB1'],
+    ['philtrum', 'GV26'],
+    ['めがしら', 'BL1'],
     ['眉間', 'EX-HN3'],
     ['nose tip', 'GV25'],
     ['法令紋', 'LI20'],
     ['鼻の穴', 'LI19'],
   ])('ranks the best match for %j first: %s', (query, expectedId) => {
     expect(searchIds(query)[0]).toBe(expectedId);
+  });
+
+  it.each(['ear pressure points', 'around the ears', '耳朵周围的穴位', 'みみのまわりのツボ'])(
+    'ranks the four points at the ear first for %j',
+    (query) => {
+      expect(searchIds(query).slice(0, 4)).toEqual(['TE21', 'SI19', 'GB2', 'TE17']);
+    },
+  );
+
+  it('ranks a match in the summary before a match in the area', () => {
+    const acupoints = [getAcupoint('ST1'), getAcupoint('BL2')];
+
+    expect(searchIds('眉', acupoints)).toEqual(['BL2', 'ST1']);
+  });
+
+  it.each(Object.values(LOCATION_SYNONYMS).flat())('matches the synonym %j', (synonym) => {
+    expect(searchIds(synonym)).not.toEqual([]);
   });
 
   it.each(['large intestine', '大肠经', '大腸經', '大腸経'])('matches the meridian %j', (query) => {
@@ -117,9 +166,12 @@ describe('location words', () => {
 });
 
 describe('other input', () => {
-  it.each(['', '   ', '-', '穴位'])('returns every point for %j, which has no terms', (query) => {
-    expect(searchIds(query)).toEqual(ACUPOINT_IDS);
-  });
+  it.each(['', '   ', '-', '穴位', '顔のツボ', 'facial pressure points'])(
+    'returns every point for %j, which has no terms',
+    (query) => {
+      expect(searchIds(query)).toEqual(ACUPOINT_IDS);
+    },
+  );
 
   it.each(['LI4', '合谷', 'knee', 'висок', '😀', 'constructor', '.*zzz('])(
     'returns nothing for %j',

@@ -1,33 +1,11 @@
 import type { AcupointId } from '@/content/acupointIds';
 import type { Acupoint } from '@/content/acupoints';
-import type { Translations } from '@/i18n/translations';
 
-import { tokenizeQuery, tokenizeText } from './searchTerms';
+import { createIndexEntry, type IndexEntry, type SearchableTexts } from './acupointIndex';
+import { tokenizeQuery } from './searchTerms';
 
-/** Meridian abbreviations of other code systems, by WHO abbreviation. */
-const ALTERNATIVE_CODE_PREFIXES: Partial<Record<string, readonly string[]>> = {
-  BL: ['UB', 'B'],
-  CV: ['REN', 'RN'],
-  GV: ['DU'],
-  TE: ['SJ', 'TB', 'TH', 'TW'],
-};
 const LATIN_TERM = /^[a-z]/;
 const PLURAL_SUFFIX = /([a-z]{3})s$/;
-
-interface SearchableTexts {
-  readonly acupoints: Pick<Translations['acupoints'], 'meridians'>;
-  readonly acupointTexts: Translations['acupointTexts'];
-  readonly routines: Pick<Translations['routines'], 'areas'>;
-}
-
-interface IndexEntry {
-  /** Codes, names and aliases, each without separators. */
-  readonly identifiers: readonly string[];
-  /** Terms of the summary, area and meridian, each preceded by a space. */
-  readonly keywords: string;
-  /** Terms of the full location, each preceded by a space. */
-  readonly location: string;
-}
 
 interface Query {
   /** The whole query without separators. */
@@ -37,42 +15,6 @@ interface Query {
 
 /** Returns the matches in `acupoints`, best first. Matches of equal rank keep their order. */
 type AcupointSearch = (acupoints: readonly Acupoint[], query: string) => Acupoint[];
-
-function getAlternativeCodes(code: string): string[] {
-  const prefixes = ALTERNATIVE_CODE_PREFIXES[code.slice(0, 2)] ?? [];
-  return prefixes.map((prefix) => prefix + code.slice(2));
-}
-
-function joinTerms(texts: readonly string[]): string {
-  return ` ${tokenizeText(texts.join(' ')).join(' ')}`;
-}
-
-function createIndexEntry(acupoint: Acupoint, languages: readonly SearchableTexts[]): IndexEntry {
-  const { id, aliases, area, meridian } = acupoint;
-  const { pinyin, simplified, kanji, kana, english } = acupoint.names;
-  const alternativeCodes = [id, ...aliases].flatMap(getAlternativeCodes);
-  const identifiers = [
-    id,
-    ...alternativeCodes,
-    pinyin,
-    simplified,
-    kanji,
-    kana,
-    english,
-    ...aliases,
-  ];
-  const keywords = languages.flatMap(({ acupoints, acupointTexts, routines }) => [
-    acupointTexts[id].summary,
-    routines.areas[area],
-    acupoints.meridians[meridian],
-  ]);
-
-  return {
-    identifiers: identifiers.map((identifier) => tokenizeText(identifier).join('')),
-    keywords: joinTerms(keywords),
-    location: joinTerms(languages.map(({ acupointTexts }) => acupointTexts[id].location)),
-  };
-}
 
 /** A Latin keyword matches the start of a word; Chinese and Japanese have no word boundaries. */
 function createKeyword(term: string): string {
@@ -87,6 +29,10 @@ function parseQuery(query: string): Query {
   };
 }
 
+function hasPrefix(identifiers: readonly string[], prefix: string): boolean {
+  return identifiers.some((identifier) => identifier.startsWith(prefix));
+}
+
 function hasEveryTerm(query: Query, identifiers: readonly string[], keywords: string): boolean {
   return query.terms.every(
     ({ text, keyword }) =>
@@ -97,10 +43,13 @@ function hasEveryTerm(query: Query, identifiers: readonly string[], keywords: st
 /** The index of the first matcher that accepts an entry is the entry's rank. */
 const MATCHERS: readonly ((entry: IndexEntry, query: Query) => boolean)[] = [
   (entry, query) => entry.identifiers.includes(query.identifier),
-  (entry, query) => entry.identifiers.some((identifier) => identifier.startsWith(query.identifier)),
+  (entry, query) => query.terms.every(({ text }) => entry.identifiers.includes(text)),
+  (entry, query) => hasPrefix(entry.primaryIdentifiers, query.identifier),
+  (entry, query) => hasEveryTerm(query, [], entry.summary),
+  (entry, query) => hasPrefix(entry.identifiers, query.identifier),
   (entry, query) => hasEveryTerm(query, [], entry.keywords),
   (entry, query) => hasEveryTerm(query, entry.identifiers, entry.keywords),
-  (entry, query) => hasEveryTerm(query, entry.identifiers, entry.keywords + entry.location),
+  (entry, query) => hasEveryTerm(query, entry.identifiers, entry.fullText),
 ];
 
 /** Creates a search over the texts of all `languages`. Each point is indexed on first use. */

@@ -1,7 +1,7 @@
 import type { Acupoint } from '@/content/acupoints';
 
 import type { Locale } from './locale';
-import { removeDiacritics } from './searchTerms';
+import { foldKana, removeDiacritics } from './searchTerms';
 
 export interface AcupointSection {
   readonly title: string;
@@ -11,19 +11,9 @@ export interface AcupointSection {
 /** The first kana of each row of the syllabary, in descending code point order. */
 const KANA_ROW_TITLES = ['わ', 'ら', 'や', 'ま', 'は', 'な', 'た', 'さ', 'か'];
 const FIRST_KANA_ROW_TITLE = 'あ';
-const VOICING_MARKS = /[\u3099\u309a]/g;
-const SMALL_KANA = /[っゃゅょ]/g;
-
-/** Japanese dictionaries sort voiced and small kana as their plain forms. */
-function getKanaSortKey(kana: string): string {
-  return kana
-    .normalize('NFD')
-    .replace(VOICING_MARKS, '')
-    .replace(SMALL_KANA, (smallKana) => String.fromCharCode(smallKana.charCodeAt(0) + 1));
-}
 
 function getSortKey({ names }: Acupoint, locale: Locale): string {
-  return locale === 'ja' ? getKanaSortKey(names.kana) : removeDiacritics(names.pinyin);
+  return locale === 'ja' ? foldKana(names.kana) : removeDiacritics(names.pinyin);
 }
 
 function getSectionTitle(acupoint: Acupoint, locale: Locale): string {

@@ -1,6 +1,8 @@
 const DIACRITICS = /[\u0300-\u036f]/g;
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_CODE_OFFSET = 0x60;
+const VOICING_MARKS = /[\u3099\u309a]/g;
+const SMALL_KANA = /[っゃゅょ]/g;
 const HAN_CHARACTERS = /[\u4e00-\u9fff]/g;
 
 /** Pairs of a Traditional or Japanese character and its Simplified form. */
@@ -25,12 +27,30 @@ const TERMS = /[a-z\d]+|[^a-z\d ]+/g;
 
 /** Romaji that a Japanese IME has not converted yet, as in `げいk`. */
 const UNCONVERTED_ROMAJI = /([ぁ-ゖ])[a-z]{1,3}$/;
+/** Two pinyin syllables with a tone number between them. One alone can be a code, such as `li4`. */
+const NUMBERED_PINYIN = /[aeiou](?:ng?|r)?[1-5] ?[a-z]/;
+const TONE_NUMBERS = /[1-5]/g;
 /** Words for "acupoint". `の穴` is an opening, as in 鼻の穴 (nostril), and is kept. */
-const GENERIC_WORDS = /\b(?:acupoints?|points?|xue)\b|の?つぼ|(?<!の)穴位?/g;
+const CJK_ACUPOINT_WORDS = /^经穴|的?(?<!の)穴(?:位置?)?|の?つぼ|けつ$/g;
+/** "Face", "location", "where" and "around", and an incomplete `のつぼ`. */
+const CJK_STOP_WORDS =
+  /^[面脸]部|^顔の?|[的の]?(?:位置|場所)|在哪[里儿]?|周围|の?(?:周|まわ)り|の(?:つほ?)?$/g;
+const LATIN_STOP_WORDS = [
+  'acupoint acupoints acupressure acupuncture point points pressure xue',
+  'around face facial for is my near of on the where',
+].flatMap((words) => words.split(' '));
 
 /** Converts full-width forms and removes Latin diacritics, such as pinyin tone marks. */
 export function removeDiacritics(text: string): string {
   return text.normalize('NFKD').replace(DIACRITICS, '').normalize('NFC');
+}
+
+/** Converts voiced and small hiragana to their plain forms, as Japanese dictionaries do. */
+export function foldKana(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(VOICING_MARKS, '')
+    .replace(SMALL_KANA, (smallKana) => String.fromCharCode(smallKana.charCodeAt(0) + 1));
 }
 
 function normalizeText(text: string): string {
@@ -42,13 +62,32 @@ function normalizeText(text: string): string {
     .replace(CODE_PADDING, '$1$2');
 }
 
+function isStopWord(term: string, index: number, terms: readonly string[]): boolean {
+  if (index < terms.length - 1) return LATIN_STOP_WORDS.includes(term);
+  // The last term can be incomplete. A single term is kept, because `for` also starts `forehead`.
+  return index > 0 && LATIN_STOP_WORDS.some((stopWord) => stopWord.startsWith(term));
+}
+
+function splitTerms(normalizedText: string): string[] {
+  const terms = foldKana(normalizedText).match(TERMS) ?? [];
+  return terms.filter((term, index) => !isStopWord(term, index, terms));
+}
+
 /** Splits `text` into terms that are independent of case, width, tone and script variant. */
 export function tokenizeText(text: string): string[] {
-  return normalizeText(text).match(TERMS) ?? [];
+  return splitTerms(normalizeText(text));
+}
+
+function removeToneNumbers(text: string): string {
+  return NUMBERED_PINYIN.test(text) ? text.replace(TONE_NUMBERS, '') : text;
 }
 
 /** Like `tokenizeText`, but omits the parts of `query` that identify no point. */
 export function tokenizeQuery(query: string): string[] {
-  const text = normalizeText(query).replace(UNCONVERTED_ROMAJI, '$1').replace(GENERIC_WORDS, ' ');
-  return text.match(TERMS) ?? [];
+  return splitTerms(
+    removeToneNumbers(normalizeText(query))
+      .replace(UNCONVERTED_ROMAJI, '$1')
+      .replace(CJK_ACUPOINT_WORDS, ' ')
+      .replace(CJK_STOP_WORDS, ' '),
+  );
 }
