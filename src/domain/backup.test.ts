@@ -25,6 +25,22 @@ describe('parseBackup', () => {
     expect(parseBackup(text)).toEqual(EXPECTED_BACKUP);
   });
 
+  it('accepts a file without entries', () => {
+    const entries = { favorites: [], sessionLogs: [] };
+
+    expect(parseBackup(createBackupText(entries))).toMatchObject(entries);
+  });
+
+  it.each([
+    ['500 code points', '😌'.repeat(500), '😌'.repeat(500)],
+    ['no characters', '', null],
+    ['only whitespace', ' \n\u3000', null],
+  ])('reads a note of %s', (_description, note, expectedNote) => {
+    const text = createBackupText({ sessionLogs: [{ ...sessionLogs[0], note }] });
+
+    expect(parseBackup(text).sessionLogs).toMatchObject([{ note: expectedNote }]);
+  });
+
   it('drops entitlements that were added to the file', () => {
     const text = createBackupText({ entitlements: { unlimitedFavorites: true } });
 
@@ -63,6 +79,9 @@ describe('parseBackup', () => {
     ['scenarioId', 'invalidValue', undefined],
     ['startedAt', 'invalidDate', '2027-01-08T12:00:00+09'],
     ['endedAt', 'invalidDate', '2027-02-31T12:00:00.000Z'],
+    ['endedAt', 'invalidDate', '0027-01-08T12:00:00.000Z'],
+    ['endedAt', 'invalidDate', '9999-12-31T23:59:59-12:00'],
+    ['stepsCompleted', 'invalidValue', 99],
     ['note', 'invalidNote', 'あ'.repeat(501)],
     ['feeling', 'invalidValue', 6],
     ['activeSeconds', 'invalidValue', -1],

@@ -17,14 +17,26 @@ export function getNoteLength(note: string): number {
   return Array.from(note).length;
 }
 
+/** Returns null for a blank `note`, and any other unchanged. */
+export function normalizeNote(note: string): string | null {
+  return note.trim() === '' ? null : note;
+}
+
+const noteSchema = v.pipe(
+  v.string(),
+  v.check((note) => getNoteLength(note) <= MAX_NOTE_LENGTH),
+  v.transform(normalizeNote),
+);
+
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-export const sessionLogSchema = v.object({
+const logFieldsSchema = v.object({
   id: v.pipe(v.string(), v.uuid()),
   scenarioId: v.picklist(SCENARIO_IDS),
   method: v.picklist(METHODS),
   startedAt: timestampSchema,
-  endedAt: timestampSchema,
+  /** Limited to the years 1000 to 2999, because the calendar functions need a four-digit year. */
+  endedAt: v.pipe(timestampSchema, v.regex(/^[12]/)),
   /** Minutes east of UTC at `endedAt`, so the log keeps its calendar day after travel. */
   utcOffsetMinutes: v.pipe(
     v.number(),
@@ -38,13 +50,16 @@ export const sessionLogSchema = v.object({
   /** True when the user reached the end of the routine. */
   completed: v.boolean(),
   feeling: v.nullable(v.picklist(FEELINGS)),
-  note: v.nullable(
-    v.pipe(
-      v.string(),
-      v.check((note) => getNoteLength(note) <= MAX_NOTE_LENGTH),
-    ),
-  ),
+  note: v.nullable(noteSchema),
 });
+
+export const sessionLogSchema = v.pipe(
+  logFieldsSchema,
+  v.forward(
+    v.check((log) => log.stepsCompleted <= log.stepsTotal),
+    ['stepsCompleted'],
+  ),
+);
 
 export type SessionLog = v.InferOutput<typeof sessionLogSchema>;
 

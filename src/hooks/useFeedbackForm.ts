@@ -2,7 +2,13 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { type Feeling, getNoteLength, MAX_NOTE_LENGTH, type SessionLog } from '@/domain/sessionLog';
+import {
+  type Feeling,
+  getNoteLength,
+  MAX_NOTE_LENGTH,
+  normalizeNote,
+  type SessionLog,
+} from '@/domain/sessionLog';
 
 import { useSaveSessionLog } from './useSessionLogs';
 
@@ -83,7 +89,7 @@ export function useFeedbackForm({
     canSave: noteLength <= MAX_NOTE_LENGTH,
     isSaving: saveMutation.isPending,
     hasSaveFailed: saveMutation.isError,
-    saveFeedback: () => writeAndClose({ ...log, feeling, note: note.trim() === '' ? null : note }),
+    saveFeedback: () => writeAndClose({ ...log, feeling, note: normalizeNote(note) }),
     skipFeedback: isNoteEdited ? requestConfirmation : discardFeedback,
     isConfirmingDiscard: status === 'confirmingDiscard',
     discardFeedback,
