@@ -11,7 +11,7 @@ import { getDiagramFrame } from '@/face/diagram';
 import { en } from '@/i18n/en';
 import { readSessionLogs } from '@/storage/sessionLogs';
 
-import { enterQuery, getRowCodes, openAcupoint, openMap } from './acupointActions';
+import { enterQuery, getRowCodes, openAcupoint, openMap } from './acupointDriver';
 import { advanceTime, openTab, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 

@@ -18,3 +18,8 @@ export async function setAppState(status: AppStateStatus) {
   act(() => [...listeners].forEach((listener) => listener(status)));
   await advanceTime(0);
 }
+
+export async function returnFromBackground() {
+  await setAppState('background');
+  await setAppState('active');
+}

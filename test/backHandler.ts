@@ -7,7 +7,7 @@ type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
 const listeners = new Set<BackListener>();
 
-/** Call before rendering. Under the iOS preset, a back press stands for the back gesture. */
+/** Under the iOS preset, a back press stands for the back gesture. */
 export function installFakeBackHandler() {
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, listener) => {
     listeners.add(listener);

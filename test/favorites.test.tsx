@@ -2,16 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { en } from '@/i18n/en';
 
-import { getRowCodes, openAcupoint, readFavoriteIds, seedFavorites } from './acupointActions';
-import { advanceTime, openTab, pressButton } from './interactions';
+import { getRowCodes, openAcupoint, readFavoriteIds, seedFavorites } from './acupointDriver';
+import { openTab, pressButton, pressConcurrently } from './interactions';
 import { renderApp } from './renderApp';
 import { failNextStorageWrite } from './storageFailures';
-
-/** Presses every button before the first write settles. */
-async function pressConcurrently(labels: string[]) {
-  for (const label of labels) fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(0);
-}
 
 const ADD_LABELS = ['Chengjiang', 'Chengqi', 'Cuanzhu', 'Daying', 'Dicang'].map(
   (name) => `Add ${name} to favorites`,

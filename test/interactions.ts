@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Advances the fake clock, and flushes the promises and renders that become due. */
 export async function advanceTime(durationMs: number) {
@@ -12,6 +12,13 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+/** Presses each button before any promise of an earlier press settles. */
+export async function pressConcurrently(names: (string | RegExp)[]) {
+  const buttons = names.map((name) => screen.getByRole('button', { name }));
+  for (const button of buttons) fireEvent.press(button);
+  await advanceTime(0);
 }
 
 export function openTab(name: string) {

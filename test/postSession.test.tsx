@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSessionLogs } from '@/storage/sessionLogs';
 
-import { installFakeBackHandler, pressHardwareBack } from './backHandler';
+import { pressHardwareBack } from './backHandler';
 import { pressButton, pressControl } from './interactions';
 import {
   advanceSession,
@@ -18,7 +18,6 @@ const NOTE = '下巴放松了。すっきり';
 const DISCARD_TITLE = 'Discard what you entered?';
 
 async function renderPostSession() {
-  installFakeBackHandler();
   await renderSession();
   await advanceSession(FIRST_STEP_MS);
   await endSession();

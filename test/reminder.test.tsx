@@ -2,16 +2,17 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { setAppState } from './appState';
+import { returnFromBackground } from './appState';
 import { advanceTime, pressButton, pressControl } from './interactions';
 import { renderProfile } from './profileDriver';
+import type { RenderAppOptions } from './renderApp';
 
 const ENABLED_OPTIONS = {
   notificationPermission: 'granted',
   settings: { reminderEnabled: true },
 } as const;
 
-async function renderReminder(options?: Parameters<typeof renderProfile>[0]) {
+async function renderReminder(options?: RenderAppOptions) {
   const { reminders } = await renderProfile(options);
   await pressButton(/^Daily reminder/);
   return reminders;
@@ -19,11 +20,6 @@ async function renderReminder(options?: Parameters<typeof renderProfile>[0]) {
 
 async function toggleReminder() {
   await pressControl('switch', 'Remind me every day');
-}
-
-async function returnFromBackground() {
-  await setAppState('background');
-  await setAppState('active');
 }
 
 async function pickNativeTime(date: Date) {
@@ -155,5 +151,6 @@ describe('without notification permission', () => {
     await returnFromBackground();
 
     expect(screen.getByText('Not allowed')).toBeOnTheScreen();
+    expect(reminders.state.scheduledReminder).toBeNull();
   });
 });

@@ -16,12 +16,13 @@ import { createFakeSpeech } from '@dev/speech.fake';
 
 import appConfig from '../app.json';
 import { installFakeAppState } from './appState';
+import { installFakeBackHandler } from './backHandler';
 import { advanceTime } from './interactions';
 
 // A low frame rate keeps tests fast that advance minutes of session time.
 const TRACKER_FRAME_INTERVAL_MS = 500;
 
-interface RenderAppOptions extends Omit<LaunchOptions, 'logCount'> {
+export interface RenderAppOptions extends Omit<LaunchOptions, 'logCount'> {
   deviceLanguage?: string;
   /** Merged into storage. The disclaimer is accepted unless this says otherwise. */
   settings?: Partial<Settings>;
@@ -50,6 +51,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { deviceLanguage = 'en-US', settings, logs = [] } = options;
   jest.useFakeTimers({ now: Date.now() });
   installFakeAppState();
+  installFakeBackHandler();
   (useLocales as jest.Mock).mockReturnValue([{ languageTag: deviceLanguage }]);
   await storedSettings.update((stored) => ({ ...stored, disclaimerAccepted: true, ...settings }));
   await writeSessionLogs(logs);

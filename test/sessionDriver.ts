@@ -1,5 +1,5 @@
 import { advanceTime, pressButton } from './interactions';
-import { renderApp } from './renderApp';
+import { renderApp, type RenderAppOptions } from './renderApp';
 
 /** Durations in Forehead Unwind, the routine that these drivers run. */
 export const COUNTDOWN_MS = 6000;
@@ -9,8 +9,6 @@ export const FIRST_STEP_MS = COUNTDOWN_MS + 5 * 3000;
 const POSITIONING_MS = 2500;
 /** At 60 frames per second, the overlay would take most of each test's run time. */
 const ANIMATION_FRAME_INTERVAL_MS = 500;
-
-type RenderAppOptions = Parameters<typeof renderApp>[0];
 
 export function renderSubscriberApp(options?: RenderAppOptions) {
   return renderApp({ userType: 'subscriber', cameraPermission: 'granted', ...options });

@@ -1,6 +1,7 @@
 import { getElement } from './arrayElement';
 import type { DetectorLayout, PointSelector } from './detectorLayouts';
 import { KEYPOINTS } from './faceTemplate';
+import { CHIN_ID, NASION_ID } from './landmarks';
 import { subtractOffset, transformOffset } from './offset';
 import { interpolatePoint, type Point } from './point';
 
@@ -12,9 +13,7 @@ const MAX_ROLL_RADIANS = Math.PI / 3;
 
 const LEFT_EYE_OUTER_ID = 0;
 const RIGHT_EYE_OUTER_ID = 1;
-const NASION_ID = 12;
 const NOSE_TIP_ID = 13;
-const CHIN_ID = 21;
 
 function hasValidRegions(regions: Regions, layout: DetectorLayout): boolean {
   return Object.entries(layout.pointCounts).every(([regionName, pointCount]) => {

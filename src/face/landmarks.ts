@@ -23,6 +23,9 @@ export interface Landmark {
 /** Distance between the eye centers of the mean face. */
 export const INTEROCULAR_DISTANCE_MM = 63;
 
+export const NASION_ID = 12;
+export const CHIN_ID = 21;
+
 export const LANDMARKS: readonly Landmark[] = landmarkTable;
 
 export function getLandmark(landmarkId: number): Landmark {

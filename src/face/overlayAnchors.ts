@@ -1,10 +1,8 @@
 import { getElement } from './arrayElement';
 import { type FacePath, getLandmarkIdsPerSide, type MotionType } from './facePath';
-import { getLandmark, LANDMARKS } from './landmarks';
+import { CHIN_ID, getLandmark, LANDMARKS, NASION_ID } from './landmarks';
 import { getDistance, type Point } from './point';
 
-const NASION_ID = 12;
-const CHIN_ID = 21;
 const ORBIT_RADIUS_MM = 10;
 const ORBIT_SEGMENT_COUNT = 12;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { en } from '@/i18n/en';
-import { getRowCodes, openAcupoint, openMap, readFavoriteIds } from '@test/acupointActions';
+import { getRowCodes, openAcupoint, openMap, readFavoriteIds } from '@test/acupointDriver';
 import { openTab, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { readSessionLogs } from '@/storage/sessionLogs';
 import { openTab, pressButton, pressControl } from '@test/interactions';
 import { finishSession, renderSession } from '@test/sessionDriver';
 
@@ -13,6 +14,7 @@ async function saveRelaxedSession() {
 
 it("check 7: a session saved with feeling 4 is in Profile's history, and home shows today's date", async () => {
   await saveRelaxedSession();
+  expect(await readSessionLogs()).toMatchObject([{ completed: true, feeling: 4 }]);
   expect(screen.getByText('Last session: Jan 9')).toBeOnTheScreen();
 
   await openTab('Profile');
