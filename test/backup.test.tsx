@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { parseBackup, type TextFile } from '@/domain/backup';
@@ -8,14 +9,15 @@ import { createTextFile, type FakeBackupFiles } from '@dev/backupFiles.fake';
 import { createFakeBilling } from '@dev/billing.fake';
 
 import fixture from './fixtures/backup-v1.json';
-import { pressButton } from './interactions';
+import { advanceTime, pressButton, pressConcurrently } from './interactions';
 import { renderProfile } from './profileDriver';
+import type { RenderAppOptions } from './renderApp';
 import { failNextStorageWrite } from './storageFailures';
 
 const BACKUP_TEXT = JSON.stringify(fixture);
 const { sessionLogs, favorites } = parseBackup(BACKUP_TEXT);
 
-async function renderBackup(options?: Parameters<typeof renderProfile>[0]) {
+async function renderBackup(options?: RenderAppOptions) {
   const fakes = await renderProfile(options);
   await pressButton('Backup');
   return fakes;
@@ -39,6 +41,14 @@ describe('export', () => {
     const { fileName, json } = getElement(backupFiles.sharedFiles, 0);
     expect(fileName).toBe('jadeline-backup-2027-01-09.json');
     expect({ ...JSON.parse(json), exportedAt: fixture.exportedAt }).toEqual(fixture);
+  });
+
+  it('opens one share sheet on a double press', async () => {
+    const { backupFiles } = await renderBackup({ logs: [...sessionLogs] });
+
+    await pressConcurrently(['Export backup', 'Export backup']);
+
+    expect(backupFiles.sharedFiles).toHaveLength(1);
   });
 
   it('is disabled without logs or favorites', async () => {
@@ -127,6 +137,49 @@ describe('import', () => {
     await chooseFile(backupFiles);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t check your purchases/);
+  });
+
+  it('continues when the store never answers', async () => {
+    const { backupFiles, billing } = await renderBackup();
+    jest.spyOn(billing, 'getActiveEntitlements').mockReturnValue(new Promise(() => undefined));
+
+    await chooseFile(backupFiles);
+    await advanceTime(5000);
+
+    expect(await screen.findByText('Ready to import')).toBeOnTheScreen();
+  });
+
+  it('shows the imported logs without reading the history again', async () => {
+    const { backupFiles } = await renderBackup();
+    await chooseFile(backupFiles);
+
+    await jest.mocked(AsyncStorage.getAllKeys).withImplementation(
+      () => Promise.reject(new Error('Database is locked')),
+      () => pressButton('Import'),
+    );
+    await pressButton('Done');
+
+    expect(screen.getByText('Brow & Eye Break')).toBeOnTheScreen();
+  });
+
+  it('adds each entry once on a double press', async () => {
+    const { backupFiles } = await renderBackup();
+    await chooseFile(backupFiles);
+
+    await pressConcurrently(['Import', 'Import']);
+    await pressButton('Done');
+
+    expect(screen.getAllByText('Brow & Eye Break')).toHaveLength(1);
+    expect(await storedFavorites.read()).toHaveLength(3);
+  });
+
+  it('opens one file picker on a double press', async () => {
+    const { backupFiles } = await renderBackup();
+    const pickFile = jest.spyOn(backupFiles, 'pickFile');
+
+    await pressConcurrently(['Choose a file', 'Choose a file']);
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
   });
 
   it('completes on a retry after a failed write', async () => {

@@ -17,7 +17,7 @@ interface FavoriteMergePlan {
 /** What an import adds. It never changes or removes an existing entry. */
 export type MergePlan = LogMergePlan & FavoriteMergePlan;
 
-function planLogMerge(
+export function planLogMerge(
   currentLogs: readonly SessionLog[],
   backupLogs: readonly SessionLog[],
 ): LogMergePlan {

@@ -3,12 +3,17 @@ import dayjs from 'dayjs';
 
 import { useServices } from '@/context/ServicesContext';
 import { type Backup, readBackup, serializeBackup } from '@/domain/backup';
-import { type MergePlan, planFavoriteMerge, planMerge } from '@/domain/backupMerge';
+import { type MergePlan, planFavoriteMerge, planLogMerge, planMerge } from '@/domain/backupMerge';
+import { sortLogsNewestFirst } from '@/domain/sessionLog';
 import { writeSessionLogs } from '@/storage/sessionLogs';
 
-import { useEntitlements, useRefreshEntitlements } from './useEntitlements';
+import { useEntitlements } from './useEntitlements';
 import { useFavorites, useUpdateFavorites } from './useFavorites';
 import { sessionLogsQuery, useSessionLogs } from './useSessionLogs';
+import { useSingleFlight } from './useSingleFlight';
+import { useTimedEntitlementRefresh } from './useTimedEntitlementRefresh';
+
+const REFRESH_TIMEOUT_MS = 5000;
 
 export interface ImportPreview {
   readonly backup: Backup;
@@ -22,15 +27,15 @@ export function useExportBackup(): UseMutationResult<void, Error, void> {
   const sessionLogs = useSessionLogs();
   const favorites = useFavorites();
 
-  return useMutation({
-    mutationFn: () => {
-      const now = dayjs();
-      return backupFiles.shareFile(
-        `jadeline-backup-${now.format('YYYY-MM-DD')}.json`,
-        serializeBackup({ exportedAt: now.toISOString(), sessionLogs, favorites }),
-      );
-    },
+  const exportBackup = useSingleFlight(() => {
+    const now = dayjs();
+    return backupFiles.shareFile(
+      `jadeline-backup-${now.format('YYYY-MM-DD')}.json`,
+      serializeBackup({ exportedAt: now.toISOString(), sessionLogs, favorites }),
+    );
   });
+
+  return useMutation({ mutationFn: exportBackup });
 }
 
 /** Picks and validates a file without importing it. The result is null for a cancelled picker. */
@@ -38,22 +43,22 @@ export function usePreviewImport(): UseMutationResult<ImportPreview | null, Erro
   const { backupFiles } = useServices();
   const sessionLogs = useSessionLogs();
   const favorites = useFavorites();
-  const refreshEntitlements = useRefreshEntitlements();
+  const refreshEntitlements = useTimedEntitlementRefresh(REFRESH_TIMEOUT_MS);
 
-  return useMutation({
-    mutationFn: async () => {
-      const file = await backupFiles.pickFile();
-      if (!file) return null;
-      const backup = await readBackup(file);
-      const refreshStartMs = Date.now();
-      const { unlimitedFavorites, checkedAt } = await refreshEntitlements();
-      return {
-        backup,
-        plan: planMerge({ sessionLogs, favorites }, backup, unlimitedFavorites),
-        areEntitlementsFresh: checkedAt !== null && Date.parse(checkedAt) >= refreshStartMs,
-      };
-    },
+  const previewImport = useSingleFlight(async () => {
+    const file = await backupFiles.pickFile();
+    if (!file) return null;
+    const backup = await readBackup(file);
+    const refreshStartMs = Date.now();
+    const { unlimitedFavorites, checkedAt } = await refreshEntitlements();
+    return {
+      backup,
+      plan: planMerge({ sessionLogs, favorites }, backup, unlimitedFavorites),
+      areEntitlementsFresh: checkedAt !== null && Date.parse(checkedAt) >= refreshStartMs,
+    };
   });
+
+  return useMutation({ mutationFn: previewImport });
 }
 
 /** Idempotent: repeating a failed import adds only the entries that are still missing. */
@@ -68,13 +73,15 @@ export function useImportBackup(): UseMutationResult<MergePlan, Error, Backup> {
     mutationFn: async (backup) => {
       const plan = planMerge({ sessionLogs, favorites }, backup, unlimitedFavorites);
       await writeSessionLogs(plan.newLogs);
-      // Plans again, because the favorites can change while a long history is written.
+      // Plans again, because both lists can change while a long history is written.
+      queryClient.setQueryData(sessionLogsQuery.queryKey, (currentLogs = []) =>
+        sortLogsNewestFirst([...currentLogs, ...planLogMerge(currentLogs, plan.newLogs).newLogs]),
+      );
       await updateFavorites((currentFavorites) => [
         ...currentFavorites,
         ...planFavoriteMerge(currentFavorites, plan.newFavorites, unlimitedFavorites).newFavorites,
       ]);
       return plan;
     },
-    onSettled: () => queryClient.invalidateQueries({ queryKey: sessionLogsQuery.queryKey }),
   });
 }

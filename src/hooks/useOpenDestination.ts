@@ -6,9 +6,10 @@ import { useServices } from '@/context/ServicesContext';
 import { isDestinationLocked } from '@/domain/destinationAccess';
 import type { CameraDestination, GatedDestination } from '@/navigation/routes';
 
-import { deriveCurrentEntitlements, useRefreshEntitlements } from './useEntitlements';
+import { deriveCurrentEntitlements } from './useEntitlements';
 import { useRootNavigation } from './useRootNavigation';
 import { useSingleFlight } from './useSingleFlight';
+import { useTimedEntitlementRefresh } from './useTimedEntitlementRefresh';
 
 /** After this time the cache decides. The refresh continues, and an open Paywall follows it. */
 const REFRESH_TIMEOUT_MS = 2000;
@@ -23,16 +24,6 @@ interface DestinationOpener {
   isOpening: boolean;
 }
 
-function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs);
-    void promise.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
-
 /**
  * Checks entitlement, then tracking support, then camera permission, and opens the destination or
  * the screen of the first check that fails. With `replace`, that screen replaces the calling one.
@@ -41,13 +32,11 @@ export function useOpenDestination(stackAction: 'push' | 'replace' = 'push'): De
   const navigation = useRootNavigation();
   const queryClient = useQueryClient();
   const { camera, faceTracker } = useServices();
-  const refreshEntitlements = useRefreshEntitlements();
+  const refreshEntitlements = useTimedEntitlementRefresh(REFRESH_TIMEOUT_MS);
   const [isOpening, setIsOpening] = useState(false);
 
   async function resolveNextRoute(destination: GatedDestination): Promise<NextRoute> {
-    if (destination.name === 'Session') {
-      await waitWithTimeout(refreshEntitlements(), REFRESH_TIMEOUT_MS);
-    }
+    if (destination.name === 'Session') await refreshEntitlements();
     if (isDestinationLocked(destination, deriveCurrentEntitlements(queryClient))) {
       return { name: 'Paywall', params: { destination } };
     }
