@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
 import { readSessionLogs } from '@/storage/sessionLogs';
 
 import { setAppState } from './appState';
-import { installFakeBackHandler, pressHardwareBack } from './backHandler';
+import { pressHardwareBack } from './backHandler';
 import { pressButton } from './interactions';
 import {
   advanceSession,
@@ -44,7 +45,6 @@ function getResources({ camera, faceTracker, speech }: Awaited<ReturnType<typeof
 
 beforeEach(() => {
   jest.mocked(useKeepAwake).mockImplementation(useFakeKeepAwake);
-  installFakeBackHandler();
 });
 
 describe('end confirmation', () => {
@@ -101,6 +101,29 @@ describe('log', () => {
     const logs = await readSessionLogs();
     expect(logs).toMatchObject([{ id: firstLog?.id, stepsCompleted: 2, completed: false }]);
     expect(logs[0]?.endedAt).not.toBe(firstLog?.endedAt);
+  });
+
+  it('keeps the time of the pause as endedAt when the session is ended days later', async () => {
+    await renderSession();
+    await advanceSession(FIRST_STEP_MS);
+    await advanceSession(COUNTDOWN_MS);
+    await setAppState('background');
+    const pausedAt = dayjs();
+
+    jest.setSystemTime(pausedAt.add(3, 'day').toDate());
+    await setAppState('active');
+    await endSession();
+
+    expect(await readSessionLogs()).toMatchObject([{ endedAt: pausedAt.toISOString() }]);
+  });
+
+  it('measures activeSeconds independently of a clock change', async () => {
+    await renderSession();
+
+    jest.setSystemTime(dayjs().subtract(1, 'hour').toDate());
+    await advanceSession(FIRST_STEP_MS);
+
+    expect(await readSessionLogs()).toMatchObject([{ stepsCompleted: 1, activeSeconds: 21 }]);
   });
 
   it('recovers from a failed write when the session ends early', async () => {

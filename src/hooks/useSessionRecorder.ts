@@ -1,11 +1,16 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useTranslation } from '@/context/LocaleProvider';
 import { useShowToast } from '@/context/ToastContext';
 import type { SessionLog } from '@/domain/sessionLog';
-import { getCurrentStep, isSessionOver, type SessionState } from '@/domain/sessionState';
+import {
+  getCurrentStep,
+  isSessionOver,
+  isTimerRunning,
+  type SessionState,
+} from '@/domain/sessionState';
 
 import { useSaveSessionLog } from './useSessionLogs';
 
@@ -18,15 +23,14 @@ function createLogIdentity(): LogIdentity {
   return { id: randomUUID(), startedAt: dayjs().toISOString() };
 }
 
-function createLog(identity: LogIdentity, state: SessionState): SessionLog {
+function createLog(identity: LogIdentity, state: SessionState, endTime: Dayjs): SessionLog {
   const { scenarioId, method } = getCurrentStep(state);
-  const now = dayjs();
   return {
     ...identity,
     scenarioId,
     method,
-    endedAt: now.toISOString(),
-    utcOffsetMinutes: now.utcOffset(),
+    endedAt: endTime.toISOString(),
+    utcOffsetMinutes: endTime.utcOffset(),
     activeSeconds: Math.round(state.activeMs / 1000),
     stepsCompleted: state.completedStepIndexes.size,
     stepsTotal: state.steps.length,
@@ -43,9 +47,17 @@ export function useSessionRecorder(state: SessionState, onSessionOver: SessionOv
   const { mutateAsync: saveLog } = useSaveSessionLog();
   const [identity] = useState(createLogIdentity);
   const isOver = isSessionOver(state);
+  const isRunning = isTimerRunning(state);
+  const pauseTimeRef = useRef<Dayjs>(null);
+
+  useEffect(() => {
+    pauseTimeRef.current = isRunning ? null : dayjs();
+  }, [isRunning]);
 
   const recordProgress = useEffectEvent(() => {
-    const log = state.completedStepIndexes.size > 0 ? createLog(identity, state) : null;
+    // A session that is ended days after a pause belongs to the day of that pause.
+    const endTime = pauseTimeRef.current ?? dayjs();
+    const log = state.completedStepIndexes.size > 0 ? createLog(identity, state, endTime) : null;
     if (log) {
       saveLog(log).catch(() => {
         // Each write replaces the previous one, so only a failure of the last one loses data.
