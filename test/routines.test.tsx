@@ -4,8 +4,8 @@ import { storedSettings } from '@/storage/settings';
 
 import { setAppState } from './appState';
 import { createSessionLog } from './factories';
-import { pressButton, pressControl } from './interactions';
-import { renderApp } from './renderApp';
+import { advanceTime, pressButton, pressControl } from './interactions';
+import { renderApp, type RenderAppOptions } from './renderApp';
 import { renderSubscriberApp } from './sessionDriver';
 
 const LOCKED_HINT = 'Guided sessions need a subscription.';
@@ -24,6 +24,15 @@ describe('Routines', () => {
     await setAppState('active');
 
     expect(screen.getByText('Good evening')).toBeOnTheScreen();
+  });
+
+  it('updates the greeting at noon while the app stays open', async () => {
+    jest.setSystemTime(new Date(2027, 0, 9, 11, 59));
+    await renderApp();
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Good afternoon')).toBeOnTheScreen();
   });
 
   it('shows the latest log, dated in the time zone where it ended', async () => {
@@ -72,7 +81,7 @@ describe('Routines', () => {
 });
 
 describe('Scenario Detail', () => {
-  async function renderScenarioDetail(options?: Parameters<typeof renderApp>[0]) {
+  async function renderScenarioDetail(options?: RenderAppOptions) {
     await renderApp(options);
     await pressButton(/^Forehead Unwind/);
   }
