@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { setAppState } from './appState';
+import { returnFromBackground, setAppState } from './appState';
 import { pressButton } from './interactions';
 import { openSession, renderSubscriberApp } from './sessionDriver';
 
@@ -58,8 +58,7 @@ describe('a denied permission', () => {
   it('stays on Permission on return from the settings without access', async () => {
     await renderPermissionScreen('denied');
 
-    await setAppState('background');
-    await setAppState('active');
+    await returnFromBackground();
 
     expect(await screen.findByText('Camera access is off')).toBeVisible();
   });

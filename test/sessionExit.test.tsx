@@ -90,6 +90,15 @@ describe('log', () => {
     expect(await readSessionLogs()).toEqual([]);
   });
 
+  it('is reported as not saved after every step is skipped', async () => {
+    await renderSession();
+
+    await skipSteps(7);
+
+    expect(screen.getByText('You skipped every step, so nothing was saved.')).toBeVisible();
+    expect(await readSessionLogs()).toEqual([]);
+  });
+
   it('is written after the first step and updated after later steps', async () => {
     await renderSession();
 

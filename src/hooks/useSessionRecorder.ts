@@ -63,6 +63,8 @@ export function useSessionRecorder(state: SessionState, onSessionOver: SessionOv
         // Each write replaces the previous one, so only a failure of the last one loses data.
         if (isOver) showToast({ message: t('common.saveFailed') });
       });
+    } else if (state.stage === 'finished') {
+      showToast({ message: t('session.notSaved') });
     }
     if (isOver) onSessionOver(log);
   });
