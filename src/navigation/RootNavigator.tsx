@@ -43,7 +43,11 @@ export function RootNavigator(): ReactNode {
         {disclaimerAccepted ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ScenarioDetail" component={ScenarioDetailScreen} />
+            <Stack.Screen
+              name="ScenarioDetail"
+              component={ScenarioDetailScreen}
+              getId={({ params }) => params.scenarioId}
+            />
             <Stack.Screen name="Safety" component={SafetyScreen} />
             <Stack.Screen
               name="Paywall"
@@ -60,7 +64,11 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="Session" component={SessionScreen} />
               <Stack.Screen name="PostSession" component={PostSessionScreen} />
             </Stack.Group>
-            <Stack.Screen name="AcupointDetail" component={AcupointDetailScreen} />
+            <Stack.Screen
+              name="AcupointDetail"
+              component={AcupointDetailScreen}
+              getId={({ params }) => params.acupointId}
+            />
             <Stack.Screen name="FindAcupoint" component={FindAcupointScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="SessionLog" component={SessionLogScreen} />
