@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { EmptyFavorites } from '@/components/acupoints/EmptyFavorites';
 import { FavoriteRow } from '@/components/acupoints/FavoriteRow';
+import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScreenTitle } from '@/components/common/ScreenTitle';
+import { FaceMessage } from '@/components/face/FaceMessage';
 import { useTranslation } from '@/context/LocaleProvider';
 import { FAVORITE_LIMIT, sortFavoritesNewestFirst } from '@/domain/favorites';
 import { useEntitlements } from '@/hooks/useEntitlements';
@@ -32,7 +33,19 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>): Re
         trailing={count > 0 && <Chip label={countLabel} />}
       />
       {count === 0 && (
-        <EmptyFavorites onExplore={() => navigation.navigate('Acupoints', { view: 'explore' })} />
+        <FaceMessage
+          pathIds={['EX-HN3', 'LI20']}
+          tone="jade"
+          icon="heart"
+          iconTone="rose"
+          message={t('acupoints.favorites.empty')}
+        >
+          <Button
+            preset="secondary"
+            label={t('acupoints.favorites.explore')}
+            onPress={() => navigation.navigate('Acupoints', { view: 'explore' })}
+          />
+        </FaceMessage>
       )}
       {isAboveLimit && (
         <Notice

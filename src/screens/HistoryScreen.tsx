@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { NavigationBar } from '@/components/common/NavigationBar';
 import { Screen } from '@/components/common/Screen';
-import { StatusMessage } from '@/components/common/StatusMessage';
+import { FaceMessage } from '@/components/face/FaceMessage';
 import { HistoryList } from '@/components/history/HistoryList';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useSessionLogs } from '@/hooks/useSessionLogs';
@@ -16,8 +16,10 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
   return (
     <Screen header={<NavigationBar title={t('profile.history.title')} />} isScrollable={isEmpty}>
       {isEmpty ? (
-        <StatusMessage
+        <FaceMessage
+          pathIds={['cheekbone', 'jawline']}
           icon="calendar-outline"
+          tone="accent"
           title={t('profile.history.emptyTitle')}
           message={t('profile.history.emptyMessage')}
         >
@@ -31,7 +33,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
             label={t('backup.import.title')}
             onPress={() => navigation.navigate('Backup')}
           />
-        </StatusMessage>
+        </FaceMessage>
       ) : (
         <HistoryList />
       )}

@@ -16,10 +16,16 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactNode 
     ? isDestinationLocked(destination, entitlements)
     : !entitlements.guided;
   const isForMap = destination !== undefined && destination.name !== 'Session';
+  const featuredBenefit = isForMap ? 'fullMap' : 'guided';
 
-  if (!isLocked) return <PaywallSuccess outcome={storeRequest.outcome} destination={destination} />;
+  if (!isLocked)
+    return (
+      <PaywallSuccess
+        featuredBenefit={featuredBenefit}
+        outcome={storeRequest.outcome}
+        destination={destination}
+      />
+    );
   if (entitlements.needsConfirmation) return <PaywallConfirmation storeRequest={storeRequest} />;
-  return (
-    <PaywallOffer featuredBenefit={isForMap ? 'fullMap' : 'guided'} storeRequest={storeRequest} />
-  );
+  return <PaywallOffer featuredBenefit={featuredBenefit} storeRequest={storeRequest} />;
 }

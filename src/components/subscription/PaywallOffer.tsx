@@ -46,8 +46,9 @@ export function PaywallOffer({ featuredBenefit, storeRequest }: PaywallOfferProp
         <Button preset="secondary" label={t('common.cancel')} onPress={() => navigation.goBack()} />
       );
     }
-    if (!product)
+    if (!product) {
       return <Button icon="refresh" label={t('common.retry')} onPress={reloadProducts} />;
+    }
     return (
       <Button
         label={t(`subscription.plans.${product.plan}.subscribe`, { price: product.price })}
@@ -89,10 +90,10 @@ export function PaywallOffer({ featuredBenefit, storeRequest }: PaywallOfferProp
       ) : (
         <PlanPickerFallback isLoading={isLoading} />
       )}
+      {isTrackingSupported && <TrackingTrialLink />}
       <Text variant="caption">
         {t('subscription.renewalTerms', { favoriteLimit: FAVORITE_LIMIT })}
       </Text>
-      {isTrackingSupported && <TrackingTrialLink />}
     </PaywallLayout>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { StatusMessage } from '@/components/common/StatusMessage';
+import { FaceMessage } from '@/components/face/FaceMessage';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
@@ -9,14 +9,20 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { StoreOutcome } from '@/hooks/useStoreRequest';
 import type { GatedDestination } from '@/navigation/routes';
 
+import { BENEFIT_PATH_IDS, type PaywallBenefit } from './PaywallHero';
 import { PaywallLayout } from './PaywallLayout';
 
 interface PaywallSuccessProps {
+  featuredBenefit: PaywallBenefit;
   outcome: StoreOutcome | null;
   destination: GatedDestination | undefined;
 }
 
-export function PaywallSuccess({ outcome, destination }: PaywallSuccessProps): ReactNode {
+export function PaywallSuccess({
+  featuredBenefit,
+  outcome,
+  destination,
+}: PaywallSuccessProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { openDestination, isOpening } = useOpenDestination('replace');
@@ -39,8 +45,9 @@ export function PaywallSuccess({ outcome, destination }: PaywallSuccessProps): R
         )
       }
     >
-      <StatusMessage
-        icon="sparkles"
+      <FaceMessage
+        pathIds={BENEFIT_PATH_IDS[featuredBenefit]}
+        icon="checkmark"
         tone="amber"
         title={title}
         message={t(`subscription.outcomes.${messageId}.message`)}
