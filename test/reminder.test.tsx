@@ -30,6 +30,7 @@ async function pickNativeTime(date: Date) {
     );
   } else {
     fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', event, date);
+    await pressButton('Save');
   }
   await advanceTime(0);
 }

@@ -1,11 +1,12 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { RadioRow } from '@/components/common/RadioRow';
 import { useTranslation } from '@/context/LocaleProvider';
 import { convertTimeToDate, getTimeOfDay, type TimeOfDay } from '@/domain/timeOfDay';
-import { LANGUAGE_TAGS } from '@/i18n/translator';
+
+import { TimePickerSheet } from './TimePickerSheet';
 
 interface CustomTimeRowProps {
   time: TimeOfDay;
@@ -13,10 +14,10 @@ interface CustomTimeRowProps {
   onChange: (time: TimeOfDay) => void;
 }
 
-/** Opens the native time picker: a dialog on Android, and wheels under the row on iOS. */
+/** Opens the native time picker: a dialog on Android and a sheet on iOS. */
 export function CustomTimeRow({ time, isSelected, onChange }: CustomTimeRowProps): ReactNode {
   const { t, locale, formatDate } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const date = convertTimeToDate(time);
   const rowProps = {
     icon: 'time-outline',
@@ -24,31 +25,31 @@ export function CustomTimeRow({ time, isSelected, onChange }: CustomTimeRowProps
     value: isSelected ? formatDate(date, 'time') : undefined,
     isSelected,
   } as const;
-  const pickerProps = {
-    mode: 'time',
-    value: date,
-    onValueChange: (_event: unknown, pickedDate: Date) => onChange(getTimeOfDay(pickedDate)),
-  } as const;
+
+  function saveTime(pickedDate: Date): void {
+    onChange(getTimeOfDay(pickedDate));
+  }
+
+  function openDialog(): void {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: date,
+      onValueChange: (_event, pickedDate) => saveTime(pickedDate),
+    });
+  }
 
   return Platform.select({
-    android: <RadioRow {...rowProps} onSelect={() => DateTimePickerAndroid.open(pickerProps)} />,
+    android: <RadioRow {...rowProps} onSelect={openDialog} />,
     ios: (
       <>
-        <RadioRow {...rowProps} onSelect={() => setIsExpanded(!isExpanded)} />
-        {isExpanded && (
-          <DateTimePicker
-            {...pickerProps}
-            display="spinner"
-            themeVariant="dark"
-            locale={LANGUAGE_TAGS[locale]}
-            style={styles.wheels}
-          />
-        )}
+        <RadioRow {...rowProps} onSelect={() => setIsSheetVisible(true)} />
+        <TimePickerSheet
+          isVisible={isSheetVisible}
+          initialDate={date}
+          onSave={saveTime}
+          onClose={() => setIsSheetVisible(false)}
+        />
       </>
     ),
   });
 }
-
-const styles = StyleSheet.create({
-  wheels: { alignSelf: 'center' },
-});

@@ -28,7 +28,7 @@ export function ReminderTimeOptions({
   const selectedPreset = PRESETS.find(({ time }) => isSameTime(time, selectedTime));
 
   return (
-    <View role="radiogroup">
+    <View role="radiogroup" aria-label={t('reminder.time')}>
       <ListCard>
         {PRESETS.map(({ name, icon, time }) => (
           <RadioRow
