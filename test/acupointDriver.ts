@@ -21,9 +21,7 @@ export async function readFavoriteIds() {
 
 /** Returns the codes in the visible rows of Explore or Favorites, from top to bottom. */
 export function getRowCodes() {
-  return screen
-    .queryAllByText(/^[A-Z-]+\d+ · /)
-    .map(({ props }) => String(props.children).split(' ')[0]);
+  return screen.queryAllByText(/^[A-Z-]+\d+$/).map(({ props }) => String(props.children));
 }
 
 export async function enterQuery(query: string) {

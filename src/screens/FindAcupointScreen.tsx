@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AcupointName } from '@/components/acupoints/AcupointName';
 import { FindAcupointPanel } from '@/components/acupoints/FindAcupointPanel';
+import { MAX_CAMERA_FONT_SCALE } from '@/components/camera/cameraLayout';
 import { FaceGuide } from '@/components/camera/FaceGuide';
 import { TrackedCamera } from '@/components/camera/TrackedCamera';
 import { Gradient, type GradientStop } from '@/components/common/Gradient';
@@ -43,8 +44,13 @@ export function FindAcupointScreen({
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
         <Gradient direction="vertical" stops={SCRIM_STOPS} />
         <View style={styles.titles}>
-          <AcupointName role="heading" acupoint={acupoint} variant="heading" />
-          <Text variant="rowTitle" color="jade">
+          <AcupointName
+            role="heading"
+            acupoint={acupoint}
+            variant="heading"
+            maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
+          />
+          <Text variant="rowTitle" color="jade" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
             {t(acupoint.summaryKey)}
           </Text>
         </View>

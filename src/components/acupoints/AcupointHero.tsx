@@ -13,12 +13,13 @@ import { AcupointName } from './AcupointName';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
 const CROP_HEIGHT_FRACTION = 0.56;
+/** The largest scale at which Shangyingxiang fits one line on a 320 pt screen. */
+const MAX_NAME_FONT_SCALE = 1.45;
 
 /** The diagram, names, meridian and duration at the top of Acupoint Detail. */
 export function AcupointHero({ acupoint }: { acupoint: Acupoint }): ReactNode {
   const { t, locale } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const meridian = t(`acupoints.meridians.${acupoint.meridian}`);
 
   return (
     <View style={styles.hero}>
@@ -29,15 +30,25 @@ export function AcupointHero({ acupoint }: { acupoint: Acupoint }): ReactNode {
         crop={getPathCrop(acupoint.path, CROP_HEIGHT_FRACTION)}
       />
       <View>
-        <AcupointName role="heading" acupoint={acupoint} variant="title" />
-        <Text variant="caption">
-          {locale === 'en' ? `${acupoint.names.english} · ${meridian}` : meridian}
-        </Text>
+        <AcupointName
+          role="heading"
+          acupoint={acupoint}
+          variant="title"
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        />
+        <View style={styles.details}>
+          {locale === 'en' && (
+            <Text variant="label" color="jade">
+              {acupoint.names.english}
+            </Text>
+          )}
+          <Text variant="caption">{t(`acupoints.meridians.${acupoint.meridian}`)}</Text>
+        </View>
       </View>
       <View style={styles.chips}>
         <Chip label={acupoint.id} />
         <Chip
-          icon="time-outline"
+          icon={acupoint.routineUse === 'referenceOnly' ? 'eye-outline' : 'time-outline'}
           label={t(`acupoints.detail.durations.${acupoint.routineUse}`, { ...acupoint.duration })}
         />
       </View>
@@ -47,5 +58,6 @@ export function AcupointHero({ acupoint }: { acupoint: Acupoint }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

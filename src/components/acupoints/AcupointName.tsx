@@ -14,21 +14,21 @@ const SECONDARY_NAME_TYPES: Record<Locale, keyof AcupointNames> = {
   ja: 'kana',
 };
 
-interface AcupointNameProps extends Pick<TextProps, 'role'> {
+interface AcupointNameProps extends Pick<TextProps, 'role' | 'maxFontSizeMultiplier'> {
   acupoint: Acupoint;
   variant: TextVariant;
 }
 
 /** The localized name, followed by its Chinese characters or its reading. */
-export function AcupointName({ acupoint, variant, role }: AcupointNameProps): ReactNode {
+export function AcupointName({ acupoint, role, ...textProps }: AcupointNameProps): ReactNode {
   const { t, locale } = useTranslation();
 
   return (
     <View style={styles.names}>
-      <Text role={role} variant={variant}>
+      <Text {...textProps} role={role} style={styles.name}>
         {t(acupoint.nameKey)}
       </Text>
-      <Text variant={variant} color="textSecondary" style={styles.secondaryName}>
+      <Text {...textProps} color="textSecondary" style={styles.secondaryName}>
         {acupoint.names[SECONDARY_NAME_TYPES[locale]]}
       </Text>
     </View>
@@ -37,5 +37,6 @@ export function AcupointName({ acupoint, variant, role }: AcupointNameProps): Re
 
 const styles = StyleSheet.create({
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  name: { flexShrink: 1 },
   secondaryName: { fontFamily: typography.body.fontFamily, fontWeight: typography.body.fontWeight },
 });

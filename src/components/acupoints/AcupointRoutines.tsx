@@ -11,6 +11,7 @@ import { getAcupointScenarios } from '@/content/acupointScenarios';
 import { getFacePath } from '@/content/facePaths';
 import { useTranslation } from '@/context/LocaleProvider';
 import { getElement } from '@/face/arrayElement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -19,6 +20,7 @@ export function AcupointRoutines({ acupoint }: { acupoint: Acupoint }): ReactNod
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { method } = useSettings();
+  const isLargeText = useIsLargeText();
   const scenarios = getAcupointScenarios(acupoint, method);
   if (scenarios.length === 0) return null;
 
@@ -28,10 +30,16 @@ export function AcupointRoutines({ acupoint }: { acupoint: Acupoint }): ReactNod
         {scenarios.map(({ scenario, isPressed }) => (
           <ListRow
             key={scenario.id}
-            leading={<FaceThumbnail path={getFacePath(getElement(scenario.coverPathIds, 0))} />}
+            leading={
+              !isLargeText && (
+                <FaceThumbnail path={getFacePath(getElement(scenario.coverPathIds, 0))} />
+              )
+            }
             title={t(scenario.titleKey)}
             subtitle={t(isPressed ? 'routines.phases.acupressure' : 'acupoints.detail.onStroke')}
-            onPress={() => navigation.navigate('ScenarioDetail', { scenarioId: scenario.id })}
+            onPress={() =>
+              navigation.navigate('ScenarioDetail', { scenarioId: scenario.id }, { pop: true })
+            }
             style={styles.row}
           />
         ))}
@@ -41,5 +49,5 @@ export function AcupointRoutines({ acupoint }: { acupoint: Acupoint }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  row: { paddingHorizontal: spacing.md, paddingVertical: 6 },
 });

@@ -9,10 +9,14 @@ import { spacing } from '@/config/theme';
 import type { Acupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
 import type { ChangeFavorite } from '@/hooks/useFavoriteActions';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 import { AcupointName } from './AcupointName';
 import { FavoriteButton } from './FavoriteButton';
+
+/** The largest scale at which Shangyingxiang fits a row on a 320 pt screen. */
+const MAX_NAME_FONT_SCALE = 1.8;
 
 interface AcupointRowProps {
   acupoint: Acupoint;
@@ -28,6 +32,7 @@ export const AcupointRow = memo(function AcupointRow({
 }: AcupointRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isLargeText = useIsLargeText();
   const summary = t(acupoint.summaryKey);
 
   return (
@@ -38,10 +43,19 @@ export const AcupointRow = memo(function AcupointRow({
         onPress={() => navigation.navigate('AcupointDetail', { acupointId: acupoint.id })}
         style={styles.link}
       >
-        <FaceThumbnail path={acupoint.path} />
+        {!isLargeText && <FaceThumbnail path={acupoint.path} />}
         <View style={styles.text}>
-          <AcupointName acupoint={acupoint} variant="rowTitle" />
-          <Text variant="caption">{`${acupoint.id} · ${summary}`}</Text>
+          <AcupointName
+            acupoint={acupoint}
+            variant="rowTitle"
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          />
+          <View style={styles.details}>
+            <Text variant="label" color="jade">
+              {acupoint.id}
+            </Text>
+            <Text variant="caption">{summary}</Text>
+          </View>
         </View>
       </Touchable>
       <FavoriteButton acupoint={acupoint} preset="plain" onChange={onFavoriteChange} />
@@ -55,15 +69,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 0,
     padding: 0,
-    paddingRight: spacing.xs,
+    paddingRight: 2,
   },
   link: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingLeft: 10 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

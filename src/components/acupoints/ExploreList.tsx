@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.screen,
   },
-  filters: { gap: spacing.xs, marginBottom: -spacing.xs },
+  filters: { gap: spacing.xs },
 });

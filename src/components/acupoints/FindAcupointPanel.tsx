@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
 import type { Acupoint } from '@/content/acupoints';
@@ -9,32 +10,34 @@ import { useTranslation } from '@/context/LocaleProvider';
 
 /** Keeps the panel below the chin and the face guide; longer text scrolls. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.28;
+const MAX_COMPACT_HEIGHT = 190;
 
 /** The location and cautions of a point, at the bottom of the camera view. */
 export function FindAcupointPanel({ acupoint }: { acupoint: Acupoint }): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const maxHeight = useIsCompactLayout() ? MAX_COMPACT_HEIGHT : height * MAX_WINDOW_HEIGHT_FRACTION;
 
   return (
     <ScrollView
       indicatorStyle="white"
       persistentScrollbar
-      style={[styles.panel, { maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }]}
+      style={[styles.panel, { maxHeight }]}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: Math.max(insets.bottom, spacing.lg) },
       ]}
     >
       {acupoint.routineUse === 'referenceOnly' && (
-        <Text variant="button" color="amber">
+        <Text variant="button" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE} color="amber">
           {t('acupoints.detail.durations.referenceOnly')}
         </Text>
       )}
-      <Text variant="bodyLarge" color="textPrimary">
+      <Text variant="bodyLarge" color="textPrimary" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
         {t(acupoint.locationKey)}
       </Text>
-      <Text variant="bodyLarge" color="amber">
+      <Text color="amber" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
         {t(acupoint.cautionKey)}
       </Text>
     </ScrollView>

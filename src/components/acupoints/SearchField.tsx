@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
@@ -6,6 +6,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { colors, radii, sizes, spacing } from '@/config/theme';
 import { typography } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
+
+/** The largest scale at which the placeholder fits a 320 pt screen. */
+const MAX_INPUT_FONT_SCALE = 1.35;
 
 interface SearchFieldProps {
   ref: Ref<TextInput>;
@@ -22,6 +25,7 @@ export function SearchField({
   onClear,
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View style={styles.field}>
@@ -37,9 +41,15 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         onChangeText={onChangeText}
-        style={styles.input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          isClearable && styles.clearableInput,
+          isFocused && styles.focusedInput,
+        ]}
       />
       <View style={styles.icon}>
         <Icon name="search" size={18} color="textSecondary" />
@@ -61,7 +71,7 @@ const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: {
     minHeight: 48,
-    paddingHorizontal: sizes.touchTarget,
+    paddingLeft: sizes.touchTarget,
     paddingVertical: spacing.sm,
     borderRadius: radii.input,
     borderWidth: 1,
@@ -70,7 +80,11 @@ const styles = StyleSheet.create({
     color: colors.textPrimary,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  clearableInput: { paddingRight: sizes.touchTarget },
+  focusedInput: { borderColor: colors.accent },
   icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },
 });
