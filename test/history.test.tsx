@@ -40,11 +40,12 @@ describe('History', () => {
     expect(screen.getByRole('tab', { name: 'Routines' })).toBeSelected();
   });
 
-  it('dates a log in its own time zone, with the year when it is not the current one', async () => {
+  it('dates a log in its own time zone, under its month and year', async () => {
     await renderHistory();
 
     expect(screen.getByText('Jan 8 · Hands · Neutral')).toBeOnTheScreen();
-    expect(screen.getByText('Dec 31, 2026 · Hands')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
+    expect(screen.getByText('Dec 31 · Hands')).toBeOnTheScreen();
   });
 
   it('limits the calendar to the months from the oldest log to today', async () => {

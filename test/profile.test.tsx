@@ -21,6 +21,15 @@ function setFirstWeekday(firstWeekday: Weekday) {
 
 beforeEach(() => setFirstWeekday(Weekday.SUNDAY));
 
+describe('recent history', () => {
+  it('shows the year only for a log from another year', async () => {
+    await renderProfile({ logs: createLogsOn('2027-01-08', '2026-12-30') });
+
+    expect(screen.getByText('Jan 8 · Hands')).toBeOnTheScreen();
+    expect(screen.getByText('Dec 30, 2026 · Hands')).toBeOnTheScreen();
+  });
+});
+
 describe('progress', () => {
   it('shows the streak, the totals of the month and the days of the week', async () => {
     await renderProfile({

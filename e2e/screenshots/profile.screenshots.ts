@@ -67,6 +67,8 @@ test('reminder', async ({ page, app }) => {
   await app.captureScreen('reminder-off');
   await page.getByRole('switch', { name: app.t('reminder.toggle') }).click();
   await app.captureScreen('reminder-on');
+  await page.getByRole('radio').last().scrollIntoViewIfNeeded();
+  await app.captureScreen('reminder-end');
 });
 
 test('reminder without permission', async ({ page, app }) => {
@@ -86,6 +88,8 @@ test.describe('backup', () => {
 
   test('import', async ({ page, app }) => {
     await app.captureScreen('backup');
+    await page.getByText(app.t('backup.purchasesNote')).scrollIntoViewIfNeeded();
+    await app.captureScreen('backup-end');
     await chooseBackupFile(page, app, BACKUP_TEXT);
     await expect(page.getByText(app.t('backup.preview.title'))).toBeVisible();
     await app.captureScreen('backup-review');

@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
 import { LEGAL_SECTION_KEYS } from '@/content/legalSections';
 import { useTranslation } from '@/context/LocaleProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { LegalDocumentId, RootScreenProps } from '@/navigation/routes';
 
 const ICONS: Record<LegalDocumentId, IconName> = {
@@ -21,11 +22,12 @@ const ICONS: Record<LegalDocumentId, IconName> = {
 export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactNode {
   const { documentId } = route.params;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen header={<NavigationBar title={t(`legal.${documentId}.title`)} />}>
       <Card style={styles.summary}>
-        <IconTile icon={ICONS[documentId]} tone="jade" />
+        {!isLargeText && <IconTile icon={ICONS[documentId]} tone="jade" />}
         <Text variant="rowTitle" style={styles.summaryText}>
           {t(`legal.${documentId}.summary`)}
         </Text>

@@ -9,9 +9,9 @@ import { useTranslation } from '@/context/LocaleProvider';
 import type { CalendarDay } from '@/domain/statistics';
 
 import { getDayLabel } from './dayLabel';
-import { MAX_DAY_FONT_SCALE } from './WeekdayLabel';
+import { DAY_TILE_SIZE, DayTile } from './DayTile';
+import { MAX_CALENDAR_FONT_SCALE } from './WeekdayLabel';
 
-const TILE_SIZE = 40;
 const DOT_SIZE = 4;
 
 interface CalendarDayCellProps {
@@ -33,44 +33,26 @@ export function CalendarDayCell({ day, isSelected, onPress }: CalendarDayCellPro
       onPress={onPress}
       style={styles.cell}
     >
-      <View
-        style={[
-          styles.tile,
-          hasSession && styles.sessionTile,
-          day.isToday && styles.todayTile,
-          isSelected && styles.selectedTile,
-        ]}
-      >
+      <DayTile day={day} isSelected={isSelected} style={styles.tile}>
         <Text
           variant={hasSession ? 'rowTitle' : 'body'}
           color={hasSession ? sessionColor : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
         >
           {dayjs(day.date).date()}
         </Text>
         {hasSession && <View style={[styles.dot, { backgroundColor: colors[sessionColor] }]} />}
-      </View>
+      </DayTile>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.tile,
-    borderWidth: 1.5,
-    borderColor: colors.transparent,
-  },
-  sessionTile: { backgroundColor: colors.accentFill },
-  todayTile: { borderColor: colors.accent },
-  selectedTile: { backgroundColor: colors.accent },
+  tile: { width: DAY_TILE_SIZE },
   dot: {
     position: 'absolute',
-    bottom: 3,
+    bottom: 2,
     width: DOT_SIZE,
     height: DOT_SIZE,
     borderRadius: radii.pill,

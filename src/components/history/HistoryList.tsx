@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/common/Card';
 import { SectionLabel } from '@/components/common/SectionLabel';
@@ -32,6 +33,7 @@ export function HistoryList(): ReactNode {
   const { t, formatDate } = useTranslation();
   const logIndex = useLogIndex();
   const today = useToday();
+  const insets = useSafeAreaInsets();
   const [month, setMonth] = useState(getMonth(today));
   const [pressedDate, setPressedDate] = useState<string | null>(null);
   // The selection ends when the last log of its day is deleted.
@@ -53,7 +55,9 @@ export function HistoryList(): ReactNode {
       keyExtractor={({ id }) => id}
       stickySectionHeadersEnabled={false}
       indicatorStyle="white"
-      contentContainerStyle={styles.content}
+      // Scrolls under the home indicator, past the safe area padding of Screen.
+      style={{ marginBottom: -insets.bottom }}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
       ListHeaderComponent={
         <MonthCalendar
           logIndex={logIndex}
@@ -77,7 +81,7 @@ export function HistoryList(): ReactNode {
       )}
       renderItem={({ item: log }) => (
         <Card style={styles.logCard}>
-          <SessionLogRow log={log} today={today} showsNote />
+          <SessionLogRow log={log} dateFormat="monthDay" showsNote />
         </Card>
       )}
     />
@@ -85,7 +89,7 @@ export function HistoryList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  content: { paddingHorizontal: spacing.screen },
   calendar: { marginBottom: spacing.sm },
   sectionHeader: {
     minHeight: sizes.touchTarget,

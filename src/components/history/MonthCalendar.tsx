@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { sizes, spacing } from '@/config/theme';
@@ -12,6 +12,8 @@ import { MonthSwitcher } from './MonthSwitcher';
 import { WeekdayLabel } from './WeekdayLabel';
 
 const MIN_GRID_WIDTH = DAYS_PER_WEEK * sizes.touchTarget;
+/** In a narrower window the card's padding would shrink the days below a full touch target. */
+const MIN_CARD_WINDOW_WIDTH = MIN_GRID_WIDTH + 2 * (spacing.screen + spacing.md);
 
 interface MonthCalendarProps {
   logIndex: LogIndex;
@@ -32,50 +34,43 @@ export function MonthCalendar({
   onSelectDate,
 }: MonthCalendarProps): ReactNode {
   const firstWeekday = useFirstWeekday();
+  const hasRoomForCard = useWindowDimensions().width >= MIN_CARD_WINDOW_WIDTH;
 
-  return (
-    <Card style={styles.card}>
-      <View style={styles.grid}>
-        <MonthSwitcher month={month} today={today} logIndex={logIndex} onChange={onChangeMonth} />
-        <View aria-hidden style={[styles.week, styles.weekdays]}>
-          {getWeekDates(today, firstWeekday).map((date) => (
-            <View key={date} style={styles.column}>
-              <WeekdayLabel date={date} />
-            </View>
-          ))}
-        </View>
-        {getMonthWeeks(month, firstWeekday).map((dates) => (
-          <View key={dates[0]} style={styles.week}>
-            {dates.map((date) => (
-              <View key={date} style={styles.column}>
-                {getMonth(date) === month && (
-                  <CalendarDayCell
-                    day={getCalendarDay(logIndex, date, today)}
-                    isSelected={date === selectedDate}
-                    onPress={() => onSelectDate(date === selectedDate ? null : date)}
-                  />
-                )}
-              </View>
-            ))}
+  const grid = (
+    <View style={styles.grid}>
+      <MonthSwitcher month={month} today={today} logIndex={logIndex} onChange={onChangeMonth} />
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
+        {getWeekDates(today, firstWeekday).map((date) => (
+          <View key={date} style={styles.column}>
+            <WeekdayLabel date={date} />
           </View>
         ))}
       </View>
-    </Card>
+      {getMonthWeeks(month, firstWeekday).map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map((date) => (
+            <View key={date} style={styles.column}>
+              {getMonth(date) === month && (
+                <CalendarDayCell
+                  day={getCalendarDay(logIndex, date, today)}
+                  isSelected={date === selectedDate}
+                  onPress={() => onSelectDate(date === selectedDate ? null : date)}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
+
+  return hasRoomForCard ? <Card style={styles.card}>{grid}</Card> : grid;
 }
 
 const styles = StyleSheet.create({
-  // On a narrow screen the card extends into the margins, so that each day stays a full target.
-  card: {
-    width: '100%',
-    minWidth: MIN_GRID_WIDTH + spacing.xs,
-    alignSelf: 'center',
-    alignItems: 'center',
-    paddingHorizontal: 0,
-    paddingVertical: spacing.md,
-  },
-  grid: { width: '94%', minWidth: MIN_GRID_WIDTH, gap: 2 },
-  weekdays: { paddingVertical: spacing.xs },
+  card: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  grid: { width: '100%', minWidth: MIN_GRID_WIDTH, alignSelf: 'center' },
+  weekdays: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -6,6 +6,9 @@ import { Text } from '@/components/common/Text';
 import { useTranslation } from '@/context/LocaleProvider';
 import { addMonths, getMonth } from '@/domain/calendar';
 import { getMonthTotals, type LogIndex } from '@/domain/statistics';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { MAX_CALENDAR_FONT_SCALE } from './WeekdayLabel';
 
 interface MonthSwitcherProps {
   month: string;
@@ -21,6 +24,8 @@ export function MonthSwitcher({ month, today, logIndex, onChange }: MonthSwitche
   const knownMonths = [getMonth(today), ...logIndex.logsByMonth.keys()];
   const hasPreviousMonth = knownMonths.some((knownMonth) => knownMonth < month);
   const hasNextMonth = knownMonths.some((knownMonth) => knownMonth > month);
+  const monthTitle = formatDate(month, 'month');
+  useAnnouncement(monthTitle);
 
   return (
     <View style={styles.row}>
@@ -32,11 +37,11 @@ export function MonthSwitcher({ month, today, logIndex, onChange }: MonthSwitche
         disabled={!hasPreviousMonth}
         onPress={() => onChange(addMonths(month, -1))}
       />
-      <View accessible aria-live="polite" style={styles.titles}>
-        <Text variant="button" align="center">
-          {formatDate(month, 'month')}
+      <View accessible role="heading" style={styles.titles}>
+        <Text variant="button" align="center" maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}>
+          {monthTitle}
         </Text>
-        <Text variant="caption" align="center">
+        <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}>
           {t('profile.sessionCount', { count: sessionCount })}
           {' · '}
           {t('routines.minuteCount', { count: minuteCount })}

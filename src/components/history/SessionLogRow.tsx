@@ -7,8 +7,9 @@ import { FeelingIcon } from '@/components/sessionLog/FeelingIcon';
 import { colors, radii, sizes, spacing, tones } from '@/config/theme';
 import { getScenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
-import { getShortDateFormat } from '@/domain/calendar';
 import { type Feeling, getLogDate, type SessionLog } from '@/domain/sessionLog';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 function FeelingTile({ feeling }: { feeling: Feeling | null }): ReactNode {
@@ -25,26 +26,31 @@ function FeelingTile({ feeling }: { feeling: Feeling | null }): ReactNode {
 
 interface SessionLogRowProps {
   log: SessionLog;
-  /** A log from another year than `today` shows its year. */
-  today: string;
+  dateFormat: 'monthDay' | 'date';
   showsNote?: boolean;
 }
 
-export function SessionLogRow({ log, today, showsNote = false }: SessionLogRowProps): ReactNode {
-  const { t, formatDate } = useTranslation();
+export function SessionLogRow({
+  log,
+  dateFormat,
+  showsNote = false,
+}: SessionLogRowProps): ReactNode {
+  const { t, locale, formatDate } = useTranslation();
   const navigation = useRootNavigation();
-  const date = getLogDate(log);
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const details = [
-    formatDate(date, getShortDateFormat(date, today)),
-    t(`routines.methods.${log.method}`),
+    `${formatDate(getLogDate(log), dateFormat)} · ${t(`routines.methods.${log.method}`)}`,
     ...(log.feeling === null ? [] : [t(`feedback.feelings.${log.feeling}`)]),
   ];
+  // A Japanese feeling exceeds the first line at any width, and would wrap inside a word.
+  const separator = isNarrow || locale === 'ja' ? '\n' : ' · ';
 
   return (
     <ListRow
-      leading={<FeelingTile feeling={log.feeling} />}
+      leading={!isLargeText && <FeelingTile feeling={log.feeling} />}
       title={t(getScenario(log.scenarioId).titleKey)}
-      subtitle={details.join(' · ')}
+      subtitle={details.join(separator)}
       excerpt={showsNote ? log.note?.trim() : undefined}
       onPress={() => navigation.navigate('SessionLog', { logId: log.id })}
       style={styles.row}

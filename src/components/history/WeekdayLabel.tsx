@@ -4,7 +4,7 @@ import { Text } from '@/components/common/Text';
 import { useTranslation } from '@/context/LocaleProvider';
 
 /** The largest scale at which two characters fit one of seven columns on a 320 pt screen. */
-export const MAX_DAY_FONT_SCALE = 1.4;
+export const MAX_CALENDAR_FONT_SCALE = 1.4;
 
 interface WeekdayLabelProps {
   date: string;
@@ -19,7 +19,7 @@ export function WeekdayLabel({ date, isHighlighted = false }: WeekdayLabelProps)
       variant="caption"
       color={isHighlighted ? 'accent' : 'textSecondary'}
       align="center"
-      maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
     >
       {formatDate(date, 'weekday')}
     </Text>

@@ -36,8 +36,13 @@ export function LanguageRow(): ReactNode {
         value={LANGUAGE_NAMES[currentLocale]}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet isVisible={isSheetVisible} title={t('profile.settings.language')} onClose={closeSheet}>
-        <View role="radiogroup">
+      <Sheet
+        isVisible={isSheetVisible}
+        icon="language-outline"
+        title={t('profile.settings.language')}
+        onClose={closeSheet}
+      >
+        <View role="radiogroup" aria-label={t('profile.settings.language')}>
           <ListCard>
             {[null, ...LOCALES].map((locale) => (
               <RadioRow

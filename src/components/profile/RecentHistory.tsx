@@ -5,6 +5,8 @@ import { InfoRow } from '@/components/common/InfoRow';
 import { Section } from '@/components/common/Section';
 import { SessionLogRow } from '@/components/history/SessionLogRow';
 import { useTranslation } from '@/context/LocaleProvider';
+import { getShortDateFormat } from '@/domain/calendar';
+import { getLogDate } from '@/domain/sessionLog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSessionLogs } from '@/hooks/useSessionLogs';
 import { useToday } from '@/hooks/useToday';
@@ -34,7 +36,11 @@ export function RecentHistory(): ReactNode {
       ) : (
         <ListCard>
           {recentLogs.map((log) => (
-            <SessionLogRow key={log.id} log={log} today={today} />
+            <SessionLogRow
+              key={log.id}
+              log={log}
+              dateFormat={getShortDateFormat(getLogDate(log), today)}
+            />
           ))}
         </ListCard>
       )}

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { getDayLabel } from '@/components/history/dayLabel';
+import { DAY_TILE_SIZE, DayTile } from '@/components/history/DayTile';
 import { WeekdayLabel } from '@/components/history/WeekdayLabel';
-import { colors, radii, spacing } from '@/config/theme';
+import { colors, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 import { getCalendarDay, type LogIndex } from '@/domain/statistics';
-
-const MAX_TILE_SIZE = 38;
 
 interface WeekStripProps {
   dates: readonly string[];
@@ -23,18 +22,11 @@ export function WeekStrip({ dates, today, logIndex }: WeekStripProps): ReactNode
     <View style={styles.strip}>
       {dates.map((date) => {
         const day = getCalendarDay(logIndex, date, today);
-        const hasSession = day.sessionCount > 0;
         return (
           <View key={date} accessible aria-label={getDayLabel(day, translator)} style={styles.day}>
-            <View
-              style={[
-                styles.tile,
-                hasSession && styles.sessionTile,
-                day.isToday && styles.todayTile,
-              ]}
-            >
-              {hasSession && <Icon name="checkmark" size={18} color="accent" />}
-            </View>
+            <DayTile day={day} style={styles.tile}>
+              {day.sessionCount > 0 && <Icon name="checkmark" size={18} color="accent" />}
+            </DayTile>
             <WeekdayLabel date={date} isHighlighted={day.isToday} />
           </View>
         );
@@ -45,14 +37,6 @@ export function WeekStrip({ dates, today, logIndex }: WeekStripProps): ReactNode
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
-  day: { flex: 1, maxWidth: MAX_TILE_SIZE, gap: spacing.xs },
-  tile: {
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.tile,
-    backgroundColor: colors.neutralFill,
-  },
-  sessionTile: { backgroundColor: colors.accentFill },
-  todayTile: { borderWidth: 1.5, borderColor: colors.accent },
+  day: { flex: 1, maxWidth: DAY_TILE_SIZE, gap: spacing.xs },
+  tile: { backgroundColor: colors.neutralFill },
 });

@@ -27,7 +27,7 @@ export function PlanPicker({
   const { t } = useTranslation();
 
   return (
-    <View role="radiogroup" style={styles.plans}>
+    <View role="radiogroup" aria-label={t('subscription.productName')} style={styles.plans}>
       {products.map(({ id, plan, price }) => {
         const isSelected = id === selectedProductId;
         return (

@@ -33,5 +33,5 @@ export function RestorePurchasesRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  feedback: { paddingHorizontal: spacing.md },
+  feedback: { paddingHorizontal: spacing.sm },
 });

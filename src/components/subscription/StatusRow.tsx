@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipButton } from '@/components/common/Chip';
-import type { IconName } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 interface StatusRowProps {
   icon: IconName;
@@ -16,12 +17,19 @@ interface StatusRowProps {
 
 /** One row of SubscriptionStatusCard. The action wraps below the text when both do not fit. */
 export function StatusRow({ icon, title, details, action }: StatusRowProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} tone="amber" />
+      {!isNarrow && <IconTile icon={icon} tone="amber" />}
       <View style={styles.content}>
         <View accessible style={styles.text}>
-          <Text variant="rowTitle">{title}</Text>
+          <View style={styles.title}>
+            {isNarrow && <Icon name={icon} size={16} color="amber" />}
+            <Text variant="rowTitle" style={styles.text}>
+              {title}
+            </Text>
+          </View>
           {details.map((detail) => (
             <Text key={detail} variant="caption">
               {detail}
@@ -43,7 +51,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
   },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });
