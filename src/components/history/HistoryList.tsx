@@ -16,6 +16,9 @@ import { useToday } from '@/hooks/useToday';
 import { MonthCalendar } from './MonthCalendar';
 import { SessionLogRow } from './SessionLogRow';
 
+/** In viewport heights. The default, 21, mounts about 100 rows when the screen opens. */
+const RENDER_WINDOW_SIZE = 7;
+
 interface LogSection {
   /** A month or a date. */
   key: string;
@@ -53,6 +56,7 @@ export function HistoryList(): ReactNode {
     <SectionList
       sections={sections}
       keyExtractor={({ id }) => id}
+      windowSize={RENDER_WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       indicatorStyle="white"
       // Scrolls under the home indicator, past the safe area padding of Screen.

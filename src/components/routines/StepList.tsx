@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { ListCard } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
@@ -9,6 +9,9 @@ import { StepRow } from './StepRow';
 
 export function StepList({ steps }: { steps: readonly RoutineStep[] }): ReactNode {
   const { t } = useTranslation();
+  // The rows start below the viewport, so the screen's first frame does not wait for them.
+  const areRowsMounted = useDeferredValue(true, false);
+  if (!areRowsMounted) return null;
 
   return PHASES.map((phase, phaseIndex) => (
     <Section key={phase} title={`${phaseIndex + 1} · ${t(`routines.phases.${phase}`)}`}>
