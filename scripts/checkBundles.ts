@@ -7,7 +7,8 @@ import * as v from 'valibot';
 
 import { createTemporaryDirectory } from './temporaryDirectory';
 
-const MAX_IOS_BYTECODE_BYTES = 4_100_000;
+const MAX_IOS_RELEASE_BYTECODE_BYTES = 4_100_000;
+const MAX_IOS_PLAIN_BYTECODE_BYTES = 5_000_000;
 const MAX_IOS_ASSET_BYTES = 2_500_000;
 const PRODUCTION_ENTRY = '/index.ts';
 
@@ -15,58 +16,83 @@ const platformFilesSchema = v.object({
   bundle: v.string(),
   assets: v.array(v.object({ path: v.string() })),
 });
-const metadataSchema = v.object({
-  fileMetadata: v.object({ ios: platformFilesSchema, android: platformFilesSchema }),
-});
+const metadataSchema = v.object({ fileMetadata: v.record(v.string(), platformFilesSchema) });
 const sourceMapSchema = v.object({ sources: v.array(v.string()) });
 
-type PlatformFiles = v.InferOutput<typeof platformFilesSchema>;
-
-const outputDirectory = createTemporaryDirectory();
-
-function readOutputJson(relativePath: string): unknown {
-  return JSON.parse(readFileSync(path.join(outputDirectory, relativePath), 'utf8'));
+interface PlatformExport {
+  bundlePath: string;
+  bytecodeBytes: number;
+  assetBytes: number;
 }
 
-function getFileBytes(relativePath: string): number {
-  return statSync(path.join(outputDirectory, relativePath)).size;
+function readJson(filePath: string): unknown {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-function getAssetBytes({ assets }: PlatformFiles): number {
-  const assetPaths = [...new Set(assets.map((asset) => asset.path))];
-  return assetPaths.reduce((totalBytes, assetPath) => totalBytes + getFileBytes(assetPath), 0);
+/** Runs `expo export` and returns its output directory. */
+function exportBundles(options: readonly string[]): string {
+  const outputDirectory = createTemporaryDirectory();
+  execFileSync('expo', ['export', ...options, '--output-dir', outputDirectory], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  return outputDirectory;
+}
+
+function readExport(outputDirectory: string, platform: 'ios' | 'android'): PlatformExport {
+  const resolvePath = (relativePath: string): string => path.join(outputDirectory, relativePath);
+  const { fileMetadata } = v.parse(metadataSchema, readJson(resolvePath('metadata.json')));
+  const files = fileMetadata[platform];
+  assert.ok(files, `Expected platform ${platform} in metadata.json`);
+  const bundlePath = resolvePath(files.bundle);
+  const assetPaths = [...new Set(files.assets.map((asset) => resolvePath(asset.path)))];
+  return {
+    bundlePath,
+    bytecodeBytes: statSync(bundlePath).size,
+    assetBytes: assetPaths.reduce((sum, assetPath) => sum + statSync(assetPath).size, 0),
+  };
 }
 
 function formatSize(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(3)} MB`;
 }
 
-function checkSources({ bundle }: PlatformFiles): void {
-  const { sources } = v.parse(sourceMapSchema, readOutputJson(`${bundle}.map`));
+function checkSources({ bundlePath }: PlatformExport): void {
+  const { sources } = v.parse(sourceMapSchema, readJson(`${bundlePath}.map`));
   // Also confirms the path format that the next assertion relies on.
-  assert.ok(sources.includes(PRODUCTION_ENTRY), `Expected ${PRODUCTION_ENTRY} in ${bundle}`);
+  assert.ok(sources.includes(PRODUCTION_ENTRY), `Expected ${PRODUCTION_ENTRY} in ${bundlePath}`);
   const developmentSources = sources.filter((source) => /^\/(dev|test)\//.test(source));
-  assert.ok(developmentSources.length === 0, `${bundle} contains ${developmentSources.join(', ')}`);
+  assert.ok(
+    developmentSources.length === 0,
+    `${bundlePath} contains ${developmentSources.join(', ')}`,
+  );
 }
 
 function checkSize(label: string, byteCount: number, maxByteCount: number): void {
+  console.log(`${label}: ${formatSize(byteCount)}, limit ${formatSize(maxByteCount)}`);
   assert.ok(
     byteCount <= maxByteCount,
     `Expected at most ${formatSize(maxByteCount)} of ${label}, received ${formatSize(byteCount)}`,
   );
 }
 
-// With source maps, as in a release build, the bytecode contains no debug information.
-execFileSync('expo', ['export', '--source-maps', '--output-dir', outputDirectory], {
-  stdio: ['ignore', 'ignore', 'inherit'],
-});
+// With source maps, as in a release build, Hermes leaves its debug information out of the bytecode.
+const releaseDirectory = exportBundles(['--source-maps']);
+const ios = readExport(releaseDirectory, 'ios');
+const android = readExport(releaseDirectory, 'android');
+const plainIos = readExport(exportBundles(['--platform', 'ios']), 'ios');
 
-const { fileMetadata } = v.parse(metadataSchema, readOutputJson('metadata.json'));
-for (const [platform, files] of Object.entries(fileMetadata)) {
-  const bytecodeSize = formatSize(getFileBytes(files.bundle));
-  const assetSize = formatSize(getAssetBytes(files));
-  console.log(`${platform}: ${bytecodeSize} of Hermes bytecode, ${assetSize} of assets`);
-  checkSources(files);
-}
-checkSize('iOS bytecode', getFileBytes(fileMetadata.ios.bundle), MAX_IOS_BYTECODE_BYTES);
-checkSize('iOS assets', getAssetBytes(fileMetadata.ios), MAX_IOS_ASSET_BYTES);
+checkSources(ios);
+checkSources(android);
+console.log(`Android release bytecode (--source-maps): ${formatSize(android.bytecodeBytes)}`);
+console.log(`Android assets: ${formatSize(android.assetBytes)}`);
+checkSize(
+  'iOS release bytecode (--source-maps)',
+  ios.bytecodeBytes,
+  MAX_IOS_RELEASE_BYTECODE_BYTES,
+);
+checkSize(
+  'iOS bytecode with debug information (plain export)',
+  plainIos.bytecodeBytes,
+  MAX_IOS_PLAIN_BYTECODE_BYTES,
+);
+checkSize('iOS assets', ios.assetBytes, MAX_IOS_ASSET_BYTES);
