@@ -28,7 +28,7 @@ test('profile and language', async ({ page, app }) => {
   await app.launchApp({ userType: 'subscriber', logCount: 30 });
   await app.openTab('Profile');
   await app.captureScreen('profile');
-  await page.getByText(app.t('profile.about.version', { version: '' })).scrollIntoViewIfNeeded();
+  await app.scrollToText(app.t('profile.about.version', { version: '' }));
   await app.captureScreen('profile-end');
   await app.pressButton(app.t('profile.settings.language'));
   await app.captureScreen('profile-language');
@@ -88,7 +88,7 @@ test.describe('backup', () => {
 
   test('import', async ({ page, app }) => {
     await app.captureScreen('backup');
-    await page.getByText(app.t('backup.purchasesNote')).scrollIntoViewIfNeeded();
+    await app.scrollToText(app.t('backup.purchasesNote'));
     await app.captureScreen('backup-end');
     await chooseBackupFile(page, app, BACKUP_TEXT);
     await expect(page.getByText(app.t('backup.preview.title'))).toBeVisible();

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import { LEGAL_SECTION_KEYS } from '@/content/legalSections';
+import { FAVORITE_LIMIT } from '@/domain/favorites';
 import { createPurchaseRecord } from '@dev/billing.fake';
 import type { LaunchOptions } from '@dev/launchOptions';
 
@@ -20,7 +21,7 @@ function pressSubscribe(app: AppDriver) {
 test('paywall from offer to success', async ({ page, app }) => {
   await openPaywall(app);
   await app.captureScreen('paywall');
-  await page.getByText(app.t('subscription.tryTracking')).scrollIntoViewIfNeeded();
+  await app.scrollToText(app.t('subscription.renewalTerms', { favoriteLimit: FAVORITE_LIMIT }));
   await app.captureScreen('paywall-end');
   await app.pressButton(app.t('subscription.restore'));
   await expect(page.getByRole('alert')).toBeVisible();
@@ -123,7 +124,7 @@ test('restore with billingMode slow', async ({ page, app }) => {
   await app.launchApp({ billingMode: 'slow' });
   await app.openTab('Profile');
   await app.pressButton(app.t('subscription.restore'));
-  await page.getByText(app.t('subscription.slowStore')).scrollIntoViewIfNeeded();
+  await app.scrollToText(app.t('subscription.slowStore'));
   await app.captureScreen('profile-restore-slow');
 });
 
@@ -134,7 +135,7 @@ for (const documentId of ['disclaimer', 'privacy', 'terms'] as const) {
     await app.pressButton(app.t(`legal.${documentId}.title`));
     await app.captureScreen(`legal-${documentId}`);
     for (const sectionKey of LEGAL_SECTION_KEYS[documentId]) {
-      await page.getByText(app.t(`${sectionKey}.body`)).scrollIntoViewIfNeeded();
+      await app.scrollToText(app.t(`${sectionKey}.body`));
     }
     await app.captureScreen(`legal-${documentId}-end`);
   });

@@ -34,6 +34,7 @@ export function AcupointDetailScreen({ route }: RootScreenProps<'AcupointDetail'
           }
         />
       }
+      isFooterAlwaysPinned
       footer={
         <Button
           icon={isFindLocked ? 'lock-closed' : 'scan-outline'}

@@ -28,6 +28,7 @@ export function ImportResult({ plan, areEntitlementsFresh }: ImportResultProps):
   return (
     <Screen
       header={<NavigationBar title={t('backup.title')} />}
+      isFooterAlwaysPinned
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       <StatusMessage

@@ -16,7 +16,7 @@ interface CustomTimeRowProps {
 
 /** Opens the native time picker: a dialog on Android and a sheet on iOS. */
 export function CustomTimeRow({ time, isSelected, onChange }: CustomTimeRowProps): ReactNode {
-  const { t, locale, formatDate } = useTranslation();
+  const { t, formatDate } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const date = convertTimeToDate(time);
   const rowProps = {

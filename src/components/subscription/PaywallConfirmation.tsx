@@ -18,7 +18,7 @@ export function PaywallConfirmation({ storeRequest }: PaywallConfirmationProps):
 
   return (
     <PaywallLayout
-      actions={
+      footer={
         <PaywallActions storeRequest={storeRequest}>
           <Button
             icon="refresh"

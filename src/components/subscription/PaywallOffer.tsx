@@ -59,7 +59,7 @@ export function PaywallOffer({ featuredBenefit, storeRequest }: PaywallOfferProp
 
   return (
     <PaywallLayout
-      actions={
+      footer={
         <PaywallActions storeRequest={{ ...storeRequest, outcome }}>
           {renderMainButton()}
         </PaywallActions>

@@ -33,7 +33,8 @@ export function PaywallSuccess({
 
   return (
     <PaywallLayout
-      actions={
+      isFooterAlwaysPinned
+      footer={
         destination ? (
           <Button
             label={t('common.continue')}
