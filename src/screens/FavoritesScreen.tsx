@@ -16,7 +16,7 @@ import type { TabScreenProps } from '@/navigation/routes';
 
 export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>): ReactNode {
   const { t } = useTranslation();
-  const { unlimitedFavorites } = useEntitlements();
+  const { unlimitedFavorites, needsFavoritesConfirmation } = useEntitlements();
   const { changeFavorite } = useFavoriteActions();
   const favorites = sortFavoritesNewestFirst(useFavorites());
   const count = favorites.length;
@@ -50,7 +50,12 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>): Re
       {isAboveLimit && (
         <Notice
           tone="amber"
-          message={t('acupoints.favorites.aboveLimit', { count: FAVORITE_LIMIT - 1 })}
+          title={needsFavoritesConfirmation ? t('subscription.confirmation.title') : undefined}
+          message={
+            needsFavoritesConfirmation
+              ? t('subscription.confirmation.message')
+              : t('acupoints.favorites.aboveLimit', { count: FAVORITE_LIMIT - 1 })
+          }
         />
       )}
       {favorites.map(({ acupointId }) => (
