@@ -9,7 +9,7 @@ import { StepRow } from './StepRow';
 
 export function StepList({ steps }: { steps: readonly RoutineStep[] }): ReactNode {
   const { t } = useTranslation();
-  // The rows start below the viewport, so the screen's first frame does not wait for them.
+  // Most rows are below the viewport, so the screen's first frame does not wait for them.
   const areRowsMounted = useDeferredValue(true, false);
   if (!areRowsMounted) return null;
 
