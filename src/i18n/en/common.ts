@@ -25,7 +25,7 @@ export const common = {
     time: 'h:mm A',
   },
   welcome: {
-    tagline: 'Facial massage, drawn on your own face.',
+    tagline: 'Facial massage, drawn on your face.',
     disclaimerTitle: 'Self-care, not medical advice',
     disclaimerBody:
       'Stop if anything hurts. Ask a clinician after injections or with a skin condition.',

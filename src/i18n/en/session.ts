@@ -30,7 +30,7 @@ export const session = {
     hands: {
       title: 'Put down your tool — use fingertips now',
       cue: 'Put down your tool and wipe the oil off your fingertips. Tap Continue when you are ready.',
-      hint: 'Wipe the oil off your fingertips first.',
+      hint: 'Wipe the oil off your fingertips.',
     },
   },
   notSaved: 'You skipped every step, so nothing was saved.',

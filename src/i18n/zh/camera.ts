@@ -14,7 +14,7 @@ export const camera: Translations['camera'] = {
     },
     denied: {
       title: '相机权限未开启',
-      message: '请在“设置”中允许 Jadeline 使用相机，然后返回继续。',
+      message: '请在“设置”中允许 Jadeline 使用相机，再返回。',
     },
     onDevice: { title: '仅在本机处理', body: '画面不会离开你的手机。' },
     noRecording: { title: '不录制任何内容', body: '不拍照、不录像、不录音。' },

@@ -23,7 +23,7 @@ export const common: Translations['common'] = {
   },
   welcome: {
     tagline: '按摩路线，直接画在你的脸上。',
-    disclaimerTitle: '日常护理参考，并非医疗建议',
+    disclaimerTitle: '日常护理，并非医疗建议',
     disclaimerBody: '感到疼痛请立即停止。近期做过注射或有皮肤问题，请先咨询医生。',
     privacyTitle: '面部画面只留在手机上',
     privacyBody: '不会录制，也不会上传。',

@@ -57,7 +57,7 @@ export const routines: Translations['routines'] = {
     longEdge: { title: '长边', body: '用于脸颊和额头。' },
     notch: { title: '凹口', body: '用于下颌线和眉骨。' },
     pressure: {
-      title: '力度要轻，务必先抹油',
+      title: '先抹油，力度要轻',
       body: '只朝一个方向刮，返回时让刮痧板离开皮肤。',
     },
     excludedAreas: '不要用于嘴唇和眼睛正下方。',

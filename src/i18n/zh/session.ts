@@ -27,7 +27,7 @@ export const session: Translations['session'] = {
       angle: '几乎放平，与皮肤约成 15°。',
       edge: '用长边，下颌和眉骨用凹口。',
       pressure: '力度要轻，务必先抹油。',
-      handsInstead: '有玫瑰痤疮、出血性疾病、血栓史或在服抗凝药，请改为徒手。',
+      handsInstead: '有玫瑰痤疮、出血性疾病、血栓史或在服抗凝药，请用手。',
     },
     hands: {
       title: '放下刮痧板，改用指腹',
@@ -39,7 +39,7 @@ export const session: Translations['session'] = {
   endConfirmation: {
     title: '要结束这次跟练吗？',
     completedSteps: '已完成的 %{count} 步会存入护理记录。',
-    noCompletedStep: '还没有完成任何一步，这次跟练不会留下记录。',
+    noCompletedStep: '尚未完成任何步骤，不会留下记录。',
     confirm: '现在结束',
     cancel: '继续跟练',
   },
