@@ -43,7 +43,7 @@ describe('Routines', () => {
     await renderApp({ logs });
 
     expect(screen.getByText('Last session: Jan 7')).toBeOnTheScreen();
-    expect(screen.getByText('Jaw Unwind · Hands')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last session: Jan 7, Jaw Unwind, Hands')).toBeOnTheScreen();
   });
 
   it('includes the year when the latest log is from an earlier year', async () => {

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
-import type { Method } from '@/content/methods';
 import { getScenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
 import { getShortDateFormat } from '@/domain/calendar';
@@ -18,40 +17,39 @@ import { useToday } from '@/hooks/useToday';
 import { METHOD_ICONS } from './methodIcons';
 import { RepeatButton } from './RepeatButton';
 
-function MethodLabel({ method }: { method: Method }): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <View style={styles.method}>
-      <Icon name={METHOD_ICONS[method]} size={13} color="accent" />
-      <Text variant="caption" color="textBody">
-        {t(`routines.methods.${method}`)}
-      </Text>
-    </View>
-  );
-}
-
 interface BannerProps {
   title: string;
   subtitle: string;
-  method?: Method;
+  method?: { label: string; icon: IconName };
   action?: ReactNode;
 }
 
 function Banner({ title, subtitle, method, action }: BannerProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const accessibilityLabel = [title, subtitle, method?.label].filter(Boolean).join(', ');
 
   return (
     <Card tone="accent" style={styles.banner}>
       {!isLargeText && <IconTile icon="time-outline" />}
       <View style={styles.content}>
-        <View accessible style={[styles.titles, isLargeText && styles.fullWidth]}>
+        <View
+          accessible
+          aria-label={accessibilityLabel}
+          style={[styles.titles, isLargeText && styles.fullWidth]}
+        >
           <Text variant="rowTitle">{title}</Text>
           <View style={styles.subtitles}>
             <Text variant="caption" color="textBody">
               {subtitle}
             </Text>
-            {method && <MethodLabel method={method} />}
+            {method && (
+              <View style={styles.method}>
+                <Icon name={method.icon} size={13} color="accent" />
+                <Text variant="caption" color="textBody">
+                  {method.label}
+                </Text>
+              </View>
+            )}
           </View>
         </View>
         {action}
@@ -82,7 +80,7 @@ export function LastSessionBanner(): ReactNode {
     <Banner
       title={t('routines.lastSession.title', { date: formatDate(logDate, dateFormat) })}
       subtitle={t(getScenario(scenarioId).titleKey)}
-      method={method}
+      method={{ label: t(`routines.methods.${method}`), icon: METHOD_ICONS[method] }}
       action={<RepeatButton scenarioId={scenarioId} method={method} />}
     />
   );
