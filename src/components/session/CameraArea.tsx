@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { MAX_CAMERA_FONT_SCALE } from '@/components/camera/cameraLayout';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
-import { spacing } from '@/config/theme';
+import { colors, radii, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 import type { SessionPrompt } from '@/domain/sessionState';
 import type { SessionController } from '@/hooks/useSessionTimer';
@@ -54,7 +54,14 @@ export function CameraArea({ prompt, sendEvent }: CameraAreaProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, justifyContent: 'center' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   touchTransparent: { pointerEvents: 'none' },
-  pausedMessage: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.screen },
+  pausedMessage: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.sm,
+    padding: spacing.screen,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.backdrop,
+  },
 });
