@@ -21,15 +21,15 @@ test('storage failure', async ({ page, app }) => {
 });
 
 test('error boundary', async ({ page, app }) => {
-  await page.goto('/');
-  await expect(page.getByText(app.t('common.welcome.tagline'))).toBeVisible();
-  // The covers on Routines measure their paths while they render.
+  await app.launchApp();
+  await expect(page.getByText(app.t('routines.lastSession.emptyTitle'))).toBeVisible();
+  // Scenario Detail measures its paths while it renders.
   await page.evaluate(() => {
     Math.hypot = () => {
       throw new Error('Math.hypot is unavailable');
     };
   });
-  await app.pressButton(app.t('common.welcome.accept'));
+  await app.pressButton(app.t('routines.scenarios.cheeks.title'));
   await expect(page.getByText(app.t('common.failures.render.title'))).toBeVisible();
   await app.captureScreen('render-failure');
   expect(app.takeErrorMessages().join()).toContain('Math.hypot is unavailable');
