@@ -58,6 +58,18 @@ describe('removing favorites', () => {
     expect(await readFavoriteIds()).toEqual([]);
   });
 
+  it('keeps Undo after a double press on a heart', async () => {
+    await seedFavorites(['BL2']);
+    await renderApp();
+    await openTab('Favorites');
+    const label = 'Remove Cuanzhu from favorites';
+
+    await pressConcurrently([label, label]);
+    await pressButton('Undo');
+
+    expect(await readFavoriteIds()).toEqual(['BL2']);
+  });
+
   it('rejects Undo after another favorite has reached the limit', async () => {
     await seedFavorites(['CV24', 'ST1', 'BL2']);
     await renderApp();
