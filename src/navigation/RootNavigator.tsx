@@ -71,7 +71,12 @@ export function RootNavigator(): ReactNode {
             />
             <Stack.Screen name="FindAcupoint" component={FindAcupointScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
-            <Stack.Screen name="SessionLog" component={SessionLogScreen} />
+            {/* iOS can freeze when a Modal opens while it cancels a prevented back swipe. */}
+            <Stack.Screen
+              name="SessionLog"
+              component={SessionLogScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="Reminder" component={ReminderScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
           </>

@@ -35,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View
       accessibilityRole={TAB_BAR_ROLE}
+      collapsable={false}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {TABS.map(({ name, icon, selectedIcon }, tabIndex) => {

@@ -38,7 +38,8 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
 
   return (
     <View style={styles.screen}>
-      <View aria-hidden={state.isConfirmingEnd} style={styles.screen}>
+      {/* A flattened view would reparent the camera whenever aria-hidden changes. */}
+      <View collapsable={false} aria-hidden={state.isConfirmingEnd} style={styles.screen}>
         <TrackedCamera
           path={state.stage === 'positioning' ? null : getFacePath(step.pathId)}
           repProgress={progress.repProgress}

@@ -51,6 +51,10 @@ export function ScrollingContent({
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
+        onLayout={() => {
+          // On Android this view shrinks only after keyboardDidShow.
+          if (scrollsToEndOnKeyboard && Keyboard.isVisible()) scrollViewRef.current?.scrollToEnd();
+        }}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent: { contentOffset } }) => {
           setHasTopFade(contentOffset.y > 0);
