@@ -50,12 +50,12 @@ export const AcupointRow = memo(function AcupointRow({
             variant="rowTitle"
             maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
           />
-          <View style={styles.details}>
+          <Text variant="caption">
             <Text variant="label" color="jade">
               {acupoint.id}
             </Text>
-            <Text variant="caption">{summary}</Text>
-          </View>
+            {` · ${summary}`}
+          </Text>
         </View>
       </Touchable>
       <FavoriteButton acupoint={acupoint} preset="plain" onChange={onFavoriteChange} />
@@ -79,5 +79,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
   },
   text: { flex: 1, paddingLeft: 10 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

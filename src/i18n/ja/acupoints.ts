@@ -53,9 +53,9 @@ export const acupoints: Translations['acupoints'] = {
     savedCount: '%{count}件',
     aboveLimit:
       '登録済みのお気に入りはそのまま残ります。新しく追加するには、%{count}件以下に減らしてください。',
-    empty: 'ツボのハートをタップすると、ここに保存されます。',
+    empty: 'ツボのハートをタップすると、\nここに保存されます。',
     explore: 'ツボを探す',
-    limitTitle: '無料のお気に入り上限（%{limit}件）に達しました',
+    limitTitle: 'お気に入りが無料の上限\n（%{limit}件）に達しました',
     limitBody:
       '%{count}件削除すると追加できます。サブスクリプションに登録しても上限は増えません。無制限のお気に入りは、販売を終了したPlus（買い切り）の特典です。',
     manage: 'お気に入りを整理',

@@ -26,7 +26,7 @@ export const subscription: Translations['subscription'] = {
   tryTracking: '印堂で顔トラッキングを無料体験',
   lifetimeNote: {
     title: 'ツボマップ完全版は利用中です',
-    message: '登録で追加されるのは、コースのガイドだけです。',
+    message: '登録で増えるのはコースのガイドだけです。',
   },
   unsupportedWarning: {
     title: '顔トラッキング非対応の端末',
@@ -59,11 +59,11 @@ export const subscription: Translations['subscription'] = {
     },
     purchased: {
       title: '登録が完了しました',
-      message: 'すべてのコースとツボをご利用いただけます。',
+      message: 'すべてのコースとツボを\nご利用いただけます。',
     },
     restored: {
       title: '購入を復元しました',
-      message: 'ストアでの購入内容をこの端末に反映しました。',
+      message: 'ストアでの購入内容を\nこの端末に反映しました。',
     },
     entitled: { title: '準備ができました', message: 'この端末でそのままご利用いただけます。' },
   },

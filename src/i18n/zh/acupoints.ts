@@ -46,7 +46,7 @@ export const acupoints: Translations['acupoints'] = {
     limitedCount: '%{count}/%{limit}',
     savedCount: '已收藏 %{count} 个',
     aboveLimit: '现有收藏都会保留。如需添加新的收藏，请先减少到 %{count} 个或更少。',
-    empty: '轻点任意穴位的爱心，即可收藏到这里。',
+    empty: '轻点任意穴位的爱心，\n即可收藏到这里。',
     explore: '浏览穴位',
     limitTitle: '免费收藏已达 %{limit} 个上限',
     limitBody:

@@ -32,7 +32,7 @@ export const backup: Translations['backup'] = {
     dateRange: '从 %{firstDate}\n到 %{lastDate}',
     newFavorites: '新增 %{count} 个收藏',
     existing: '其中 %{entries}已在手机上，将保持不变。',
-    overLimit: '收藏上限为 %{limit} 个，超出的 %{count} 个收藏无法导入。',
+    overLimit: '收藏上限为 %{limit} 个，超出的 %{count} 个无法导入。',
     purchasesUnconfirmed: '暂时无法确认你的已购项目。如果你享有无限收藏，请联网后再次导入此文件。',
   },
   entries: { sessionLogs: '第 %{number} 条记录', favorites: '第 %{number} 个收藏' },

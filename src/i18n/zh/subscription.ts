@@ -40,7 +40,7 @@ export const subscription: Translations['subscription'] = {
       title: '没有可恢复的已购项目',
       message: '请使用购买时的商店账户。已购项目不能在 iPhone 与 Android 之间转移。',
     },
-    purchased: { title: '订阅成功', message: '感谢支持，所有跟练和穴位都已解锁。' },
+    purchased: { title: '订阅成功', message: '感谢支持，全部跟练和穴位已解锁。' },
     restored: { title: '已恢复购买', message: '商店账户中的权益已同步到这部手机。' },
     entitled: { title: '一切就绪', message: '你的权益已在这部手机上生效。' },
   },
