@@ -38,8 +38,7 @@ export const common: Translations['common'] = {
     },
     render: {
       title: '問題が発生しました',
-      message:
-        '保存済みの記録とお気に入りは残っています。「再試行」でJadelineを開き直してください。',
+      message: '記録とお気に入りは残っています。「再試行」でJadelineを開き直してください。',
     },
   },
 };
