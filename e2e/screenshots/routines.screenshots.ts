@@ -3,7 +3,7 @@ import { test } from '../fixtures';
 test('routines without a log', async ({ app }) => {
   await app.launchApp();
   await app.captureScreen('routines');
-  await app.scrollToText(app.t('routines.scenarios.evening.title'));
+  await app.scrollToText(app.t('routines.scenarios.evening.description'));
   await app.captureScreen('routines-end');
 });
 
