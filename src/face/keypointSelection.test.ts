@@ -1,4 +1,4 @@
-import { createRegions, ML_KIT_FACE, VISION_FACE } from '@test/detectorRegions';
+import { createRegions, ML_KIT_FACE, VISION_FACE } from '@test/support/detectorRegions';
 
 import { ML_KIT_LAYOUT, VISION_LAYOUT } from './detectorLayouts';
 import { KEYPOINTS } from './faceTemplate';

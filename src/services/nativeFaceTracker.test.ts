@@ -4,7 +4,7 @@ import { getElement } from '@/face/arrayElement';
 import { LANDMARKS } from '@/face/landmarks';
 import { getDistance, type Point } from '@/face/point';
 import type { FaceTrackerFrame, FaceTrackerModule } from '@modules/face-tracker';
-import { createRegions, ML_KIT_FACE, VISION_FACE } from '@test/detectorRegions';
+import { createRegions, ML_KIT_FACE, VISION_FACE } from '@test/support/detectorRegions';
 
 import { FACE_LOST_TIMEOUT_MS } from './faceTracker';
 import { createNativeFaceTracker } from './nativeFaceTracker';
