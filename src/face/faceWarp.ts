@@ -10,6 +10,7 @@ import type { Vector3 } from './vector3';
 /** In interocular distances. */
 const KERNEL_LENGTH_SCALE = 2;
 const RIDGE_PENALTY = 0.05;
+const ZERO_OFFSET: Point = { x: 0, y: 0 };
 
 let cachedWarpWeights: Matrix | undefined;
 
@@ -35,11 +36,13 @@ function addWeightedOffsets(
   weights: readonly number[],
 ): Point {
   let { x, y } = point;
-  offsets.forEach((offset, index) => {
-    const weight = getElement(weights, index);
+  // The body runs 3,990 times per frame, so it contains no function call.
+  for (let index = 0; index < offsets.length; index++) {
+    const offset = offsets[index] ?? ZERO_OFFSET;
+    const weight = weights[index] ?? 0;
     x += offset.x * weight;
     y += offset.y * weight;
-  });
+  }
   return { x, y };
 }
 
