@@ -26,7 +26,7 @@ describe('createFakeBilling', () => {
     },
   );
 
-  it('answers after SLOW_BILLING_DELAY_MS in slow mode', async () => {
+  it('resolves after SLOW_BILLING_DELAY_MS in slow mode', async () => {
     jest.useFakeTimers();
     const onResolved = jest.fn();
     void createFakeBilling({ mode: 'slow' }).getProducts().then(onResolved);

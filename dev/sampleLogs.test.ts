@@ -1,5 +1,5 @@
 import { readSessionLogs, writeSessionLogs } from '@/storage/sessionLogs';
-import { createSessionLog } from '@test/factories';
+import { createSessionLog } from '@test/support/factories';
 
 import { seedSessionLogs } from './sampleLogs';
 

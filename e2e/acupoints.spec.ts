@@ -10,7 +10,7 @@ import {
   getBoundingBox,
   openAcupoint,
   swipeLeft,
-} from './acupointActions';
+} from './acupointDriver';
 import { test } from './fixtures';
 
 test.beforeEach(async ({ app }) => {

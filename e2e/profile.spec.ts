@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { chooseBackupFile } from './backupFiles';
+import { chooseBackupFile } from './backupDriver';
 import { test } from './fixtures';
 
 const NOTE = '😌 很放松\nすっきり <b>%{name}</b>';

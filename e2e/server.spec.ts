@@ -4,6 +4,7 @@ import type { components } from '@/api/schema';
 import { createTranslator } from '@/i18n/translator';
 
 import { type AppDriver, test, VERIFY_PATH } from './fixtures';
+import { requestSession } from './sessionDriver';
 
 async function waitForProofResult(page: Page) {
   const response = await page.waitForResponse(`**${VERIFY_PATH}`, { timeout: 0 });
@@ -57,8 +58,7 @@ test('buys, restores and runs a guided session with the server stopped', async (
   await expect(page.getByText(app.t('subscription.outcomes.restored.title'))).toBeVisible();
 
   await page.reload();
-  await app.pressButton(app.t('routines.scenarios.cheeks.title'));
-  await app.pressButton(app.t('routines.start'));
+  await requestSession(app, 'cheeks');
   await expect(page.getByText(/^Rep 1 \//)).toBeVisible({ timeout: 60_000 });
   expect(refusedRequestCount).toBeGreaterThan(0);
 });

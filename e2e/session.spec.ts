@@ -3,24 +3,21 @@ import { expect } from '@playwright/test';
 import { getRoutineSteps } from '@/content/routines';
 
 import { test } from './fixtures';
-import { openToolSession, waitForTimerStart } from './sessionDriver';
-
-// Longer than any phase; the timer stops at the next tool card or at the finish.
-const PHASE_FAST_FORWARD_MS = 600_000;
+import { fastForwardPhase, openToolSession, waitForTimerStart } from './sessionDriver';
 
 test('a subscriber runs a tool routine from the home screen to the saved log', async ({
   page,
   app,
 }) => {
-  await openToolSession({ page, app }, 'cheeks');
+  await openToolSession(page, app, 'cheeks');
 
   for (const cardTitle of ['Pick up your gua sha tool', 'Put down your tool']) {
     await waitForTimerStart(page);
-    await page.clock.fastForward(PHASE_FAST_FORWARD_MS);
+    await fastForwardPhase(page);
     await page.getByRole('heading', { name: cardTitle }).click();
   }
   await waitForTimerStart(page);
-  await page.clock.fastForward(PHASE_FAST_FORWARD_MS);
+  await fastForwardPhase(page);
 
   await expect(page.getByText('Session complete')).toBeVisible();
   await expect(page.getByText('9 / 9')).toBeVisible();
@@ -33,7 +30,7 @@ test('a subscriber runs a tool routine from the home screen to the saved log', a
 });
 
 test('the overlay follows the moving face', async ({ page, app }) => {
-  await openToolSession({ page, app }, 'cheeks');
+  await openToolSession(page, app, 'cheeks');
   await waitForTimerStart(page);
   // The band's position depends on the landmarks alone, not on the rep's progress.
   const band = page.getByTestId('tracked-camera').getByTestId('overlay-band');
@@ -45,7 +42,7 @@ test('the overlay follows the moving face', async ({ page, app }) => {
 
 test('Reduce Motion stops the pulse and keeps the pacing arc moving', async ({ page, app }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await openToolSession({ page, app }, 'cheeks');
+  await openToolSession(page, app, 'cheeks');
   await waitForTimerStart(page);
   await page.clock.fastForward(6500);
   await expect(page.getByText(/^Rep \d/)).toBeVisible();
@@ -57,7 +54,7 @@ test('Reduce Motion stops the pulse and keeps the pacing arc moving', async ({ p
 });
 
 test('the step panel has the same height in every step', async ({ page, app }) => {
-  await openToolSession({ page, app }, 'cheeks');
+  await openToolSession(page, app, 'cheeks');
   const panel = page.getByTestId('step-panel');
   const heights = new Set<number>();
   let currentTool = 'hands';

@@ -10,10 +10,9 @@ import { MAP_CROP } from '@/domain/acupointMarkers';
 import { getDiagramFrame } from '@/face/diagram';
 import { en } from '@/i18n/en';
 import { readSessionLogs } from '@/storage/sessionLogs';
-
-import { enterQuery, getRowCodes, openAcupoint, openMap } from './acupointDriver';
-import { advanceTime, openTab, pressButton } from './interactions';
-import { renderApp } from './renderApp';
+import { renderApp } from '@test/renderApp';
+import { enterQuery, getRowCodes, openAcupoint, openMap } from '@test/support/acupointDriver';
+import { advanceTime, openTab, pressButton } from '@test/support/interactions';
 
 describe('Explore', () => {
   it('lists Japanese names in kana sections', async () => {
@@ -118,6 +117,10 @@ describe('Map', () => {
   it('locks all but the first 3 cards for a free user', async () => {
     await renderMap();
     expect(screen.getAllByLabelText(/, locked$/)).toHaveLength(30);
+  });
+
+  it('opens the third card for a free user', async () => {
+    await renderMap();
 
     await pressButton('3. Yingxiang, LI20');
 
@@ -174,7 +177,7 @@ describe('Acupoint Detail', () => {
     expect(screen.getByText(en.routines.scenarios.cheeks.description)).toBeOnTheScreen();
   });
 
-  it('gives a reference-only point a reason in place of a technique', async () => {
+  it('shows a reason instead of a technique for a reference-only point', async () => {
     await renderApp();
     await openAcupoint('ST1');
 

@@ -7,12 +7,11 @@ import { storedFavorites } from '@/storage/favorites';
 import { readSessionLogs } from '@/storage/sessionLogs';
 import { createTextFile, type FakeBackupFiles } from '@dev/backupFiles.fake';
 import { createFakeBilling } from '@dev/billing.fake';
-
-import fixture from './fixtures/backup-v1.json';
-import { advanceTime, pressButton, pressConcurrently } from './interactions';
-import { renderProfile } from './profileDriver';
-import type { RenderAppOptions } from './renderApp';
-import { failNextStorageWrite } from './storageFailures';
+import fixture from '@test/fixtures/backup-v1.json';
+import type { RenderAppOptions } from '@test/renderApp';
+import { advanceTime, pressButton, pressConcurrently } from '@test/support/interactions';
+import { renderProfile } from '@test/support/profileDriver';
+import { failNextStorageWrite } from '@test/support/storageFailures';
 
 const BACKUP_TEXT = JSON.stringify(fixture);
 const { sessionLogs, favorites } = parseBackup(BACKUP_TEXT);

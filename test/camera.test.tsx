@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { returnFromBackground, setAppState } from './appState';
-import { pressButton } from './interactions';
-import { openSession, renderSubscriberApp } from './sessionDriver';
+import { returnFromBackground, setAppState } from '@test/support/appState';
+import { pressButton } from '@test/support/interactions';
+import { openSession, renderSubscriberApp } from '@test/support/sessionDriver';
 
 async function renderPermissionScreen(cameraPermission: 'undetermined' | 'denied') {
   const { camera } = await renderSubscriberApp({ cameraPermission });

@@ -1,20 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { storedEntitlementCache } from '@/storage/entitlementCache';
 import { createPurchaseRecord } from '@dev/billing.fake';
-
-import { setAppState } from './appState';
-import { advanceTime, openTab, pressButton } from './interactions';
-import { installFakeNetwork, setNetworkConnected } from './network';
-import { renderApp } from './renderApp';
-import { openSession } from './sessionDriver';
+import { renderApp } from '@test/renderApp';
+import { setAppState } from '@test/support/appState';
+import { advanceTime, openTab, pressButton, pressConcurrently } from '@test/support/interactions';
+import { installFakeNetwork, setNetworkConnected } from '@test/support/network';
+import { openSession } from '@test/support/sessionDriver';
 import {
   PAYWALL_HEADLINE,
   seedEntitlementCache,
   SUBSCRIBE_YEARLY_LABEL,
-} from './subscriptionFixtures';
+} from '@test/support/subscriptionDriver';
 
 const EXPIRY_DELAY_MS = 5000;
 
@@ -43,7 +42,7 @@ describe('starting a session', () => {
       'Guided sessions need a device with face tracking',
     ],
     ['permission last', { userType: 'retained' }, 'Allow camera'],
-  ] as const)('checks %s', async (_, options, expectedText) => {
+  ] as const)('checks %s', async (_description, options, expectedText) => {
     await renderApp(options);
     await openSession();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -73,13 +72,10 @@ describe('starting a session', () => {
     expect(screen.queryByText(PAYWALL_HEADLINE)).toBeNull();
   });
 
-  it('opens one screen on a double tap', async () => {
+  it('opens one screen on a double press', async () => {
     await renderApp();
     await pressButton(/Jaw Unwind/);
-    const button = screen.getByRole('button', { name: /Start guided session/ });
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTime(0);
+    await pressConcurrently(['Start guided session', 'Start guided session']);
     expect(screen.getAllByText(PAYWALL_HEADLINE, { includeHiddenElements: true })).toHaveLength(1);
   });
 });
@@ -100,8 +96,8 @@ describe('entitlement cache', () => {
       () =>
         jest.spyOn(storedEntitlementCache, 'read').mockRejectedValueOnce(new Error('Read failed')),
     ],
-  ])('is rebuilt from the store when it is %s', async (_, damageCache) => {
-    await damageCache();
+  ])('is rebuilt from the store when it is %s', async (_description, corruptCache) => {
+    await corruptCache();
     await renderApp({ userType: 'lifetime' });
     expect(await storedEntitlementCache.read()).toMatchObject({
       records: [{ source: 'lifetime' }],
@@ -111,7 +107,7 @@ describe('entitlement cache', () => {
   it.each([
     ['foreground', () => setAppState('background'), () => setAppState('active')],
     ['reconnection', () => setNetworkConnected(false), () => setNetworkConnected(true)],
-  ])('is refreshed on %s', async (_, prepareTrigger, fireTrigger) => {
+  ])('is refreshed on %s', async (_description, prepareTrigger, fireTrigger) => {
     const { billing } = await renderApp({ userType: 'subscriber' });
     await prepareTrigger();
     billing.setRecords([]);

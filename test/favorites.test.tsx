@@ -1,11 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { en } from '@/i18n/en';
-
-import { getRowCodes, openAcupoint, readFavoriteIds, seedFavorites } from './acupointDriver';
-import { openTab, pressButton, pressConcurrently } from './interactions';
-import { renderApp } from './renderApp';
-import { failNextStorageWrite } from './storageFailures';
+import { createPurchaseRecord } from '@dev/billing.fake';
+import { renderApp } from '@test/renderApp';
+import {
+  getRowCodes,
+  openAcupoint,
+  readFavoriteIds,
+  seedFavorites,
+} from '@test/support/acupointDriver';
+import { openTab, pressButton, pressConcurrently } from '@test/support/interactions';
+import { failNextStorageWrite } from '@test/support/storageFailures';
+import { seedEntitlementCache } from '@test/support/subscriptionDriver';
 
 const ADD_LABELS = ['Chengjiang', 'Chengqi', 'Cuanzhu', 'Daying', 'Dicang'].map(
   (name) => `Add ${name} to favorites`,
@@ -118,5 +124,33 @@ describe('favorites above the limit', () => {
     await pressButton('Manage favorites');
 
     expect(screen.getByText(/^All your favorites are kept/)).toBeOnTheScreen();
+  });
+});
+
+describe('a lifetime owner with a stale cache', () => {
+  async function renderWithStaleCache() {
+    await seedFavorites(['CV24', 'ST1', 'BL2', 'ST5']);
+    await seedEntitlementCache([createPurchaseRecord('lifetime')], 8);
+    return renderApp({ userType: 'lifetime', billingMode: 'unavailable' });
+  }
+
+  it('is asked for confirmation in Favorites', async () => {
+    await renderWithStaleCache();
+
+    await openTab('Favorites');
+
+    expect(screen.getByText('Confirm your purchase')).toBeOnTheScreen();
+  });
+
+  it('can add a favorite after Retry', async () => {
+    const { billing } = await renderWithStaleCache();
+    await openTab('Acupoints');
+    await pressButton('Add Dicang to favorites');
+
+    billing.setMode('ok');
+    await pressButton('Retry');
+    await pressButton('Add Dicang to favorites');
+
+    expect(await readFavoriteIds()).toEqual(['CV24', 'ST1', 'BL2', 'ST5', 'ST4']);
   });
 });

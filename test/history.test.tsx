@@ -3,10 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSessionLogs } from '@/storage/sessionLogs';
 import { createSampleLogs } from '@dev/sampleLogs';
-
-import { createSessionLog } from './factories';
-import { pressButton, pressControl } from './interactions';
-import { renderProfile } from './profileDriver';
+import { createSessionLog } from '@test/support/factories';
+import { pressButton, pressControl } from '@test/support/interactions';
+import { deleteOpenLog, renderProfile } from '@test/support/profileDriver';
 
 const jawLog = createSessionLog({ scenarioId: 'jaw', feeling: 3, note: 'Tight today' });
 const cheekLog = createSessionLog({
@@ -24,11 +23,6 @@ async function renderHistory(logs = [jawLog, cheekLog]) {
 async function renderJawLog() {
   await renderHistory();
   await pressButton(/^Jaw Unwind/);
-}
-
-async function deleteOpenLog() {
-  await pressButton('Delete session');
-  await pressButton('Delete');
 }
 
 describe('History', () => {

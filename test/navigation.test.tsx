@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { en } from '@/i18n/en';
-
-import { createSessionLog } from './factories';
-import { openTab, pressButton, pressConcurrently } from './interactions';
-import { renderApp } from './renderApp';
-import { renderSubscriberApp } from './sessionDriver';
+import { renderApp } from '@test/renderApp';
+import { createSessionLog } from '@test/support/factories';
+import { openTab, pressButton, pressConcurrently } from '@test/support/interactions';
+import { renderSubscriberApp } from '@test/support/sessionDriver';
 
 describe('links between a routine and an acupoint', () => {
   it('return to the routine that is already open', async () => {

@@ -1,20 +1,25 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { PRODUCT_IDS } from '@/config/products';
 import { createPurchaseRecord, SLOW_BILLING_DELAY_MS } from '@dev/billing.fake';
-
-import { setAppState } from './appState';
-import { advanceTime, openTab, pressButton, pressControl } from './interactions';
-import { installFakeNetwork, setNetworkConnected } from './network';
-import { renderApp } from './renderApp';
-import { openSession } from './sessionDriver';
-import { failNextStorageWrite } from './storageFailures';
-import { PAYWALL_HEADLINE, SUBSCRIBE_YEARLY_LABEL } from './subscriptionFixtures';
+import { renderApp, type RenderAppOptions } from '@test/renderApp';
+import { openMap } from '@test/support/acupointDriver';
+import { returnFromBackground } from '@test/support/appState';
+import {
+  advanceTime,
+  pressButton,
+  pressConcurrently,
+  pressControl,
+} from '@test/support/interactions';
+import { installFakeNetwork, setNetworkConnected } from '@test/support/network';
+import { openSession } from '@test/support/sessionDriver';
+import { failNextStorageWrite } from '@test/support/storageFailures';
+import { PAYWALL_HEADLINE, SUBSCRIBE_YEARLY_LABEL } from '@test/support/subscriptionDriver';
 
 const SUCCESS_TITLE = 'You’re subscribed';
 const UNAVAILABLE_TITLE = 'Store unavailable, try again';
 
-async function renderPaywall(options?: Parameters<typeof renderApp>[0]) {
+async function renderPaywall(options?: RenderAppOptions) {
   const fakes = await renderApp({ cameraPermission: 'granted', ...options });
   await openSession();
   await advanceTime(0);
@@ -110,20 +115,16 @@ describe('purchase', () => {
 
   it('continues to the acupoint of a locked map card', async () => {
     await renderApp();
-    await openTab('Acupoints');
-    await pressControl('radio', 'Map');
+    await openMap();
     await pressButton(/BL2, locked/);
     await pressButton(SUBSCRIBE_YEARLY_LABEL);
     await pressButton('Continue');
     expect(screen.getByRole('heading', { name: /Cuanzhu/ })).toBeVisible();
   });
 
-  it('buys once on a double tap', async () => {
+  it('buys once on a double press', async () => {
     const purchase = jest.spyOn((await renderPaywall()).billing, 'purchase');
-    const button = screen.getByRole('button', { name: SUBSCRIBE_YEARLY_LABEL });
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTime(0);
+    await pressConcurrently([SUBSCRIBE_YEARLY_LABEL, SUBSCRIBE_YEARLY_LABEL]);
     expect(purchase).toHaveBeenCalledTimes(1);
   });
 
@@ -164,8 +165,7 @@ describe('purchase', () => {
   it('ignores the answer to a query that started before the purchase', async () => {
     const { billing } = await renderPaywall();
     billing.setMode('slow');
-    await setAppState('background');
-    await setAppState('active');
+    await returnFromBackground();
     billing.setMode('ok');
     await pressButton(SUBSCRIBE_YEARLY_LABEL);
     await advanceTime(SLOW_BILLING_DELAY_MS);

@@ -2,17 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSessionLogs } from '@/storage/sessionLogs';
-
-import { pressHardwareBack } from './backHandler';
-import { pressButton, pressControl } from './interactions';
+import { pressHardwareBack } from '@test/support/backHandler';
+import { pressButton, pressControl } from '@test/support/interactions';
 import {
   advanceSession,
   endSession,
   finishSession,
   FIRST_STEP_MS,
   renderSession,
-} from './sessionDriver';
-import { failNextStorageWrite } from './storageFailures';
+} from '@test/support/sessionDriver';
+import { failNextStorageWrite } from '@test/support/storageFailures';
 
 const NOTE = '下巴放松了。すっきり';
 const DISCARD_TITLE = 'Discard what you entered?';
@@ -87,7 +86,7 @@ describe('feedback form', () => {
     }
 
     await pressControl('radio', 'Neutral');
-    expect(screen.queryByText(/^Stop if you notice pain/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^Stop if you notice pain/)).toBeNull();
   });
 
   it('sets neither value nor maxLength on the note input', () => {

@@ -2,18 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { useCalendars, Weekday } from 'expo-localization';
 
 import { storedSettings } from '@/storage/settings';
+import { setAppState } from '@test/support/appState';
+import { createLogsOnDates } from '@test/support/factories';
+import { advanceTime, pressButton, pressControl } from '@test/support/interactions';
+import { renderProfile } from '@test/support/profileDriver';
 
 import appConfig from '../app.json';
-import { setAppState } from './appState';
-import { createSessionLog } from './factories';
-import { advanceTime, pressButton, pressControl } from './interactions';
-import { renderProfile } from './profileDriver';
 
 const MS_UNTIL_MIDNIGHT = 12 * 60 * 60 * 1000;
-
-function createLogsOn(...dates: string[]) {
-  return dates.map((date) => createSessionLog({ endedAt: `${date}T12:00:00.000Z` }));
-}
 
 function setFirstWeekday(firstWeekday: Weekday) {
   (useCalendars as jest.Mock).mockReturnValue([{ firstWeekday }]);
@@ -23,7 +19,7 @@ beforeEach(() => setFirstWeekday(Weekday.SUNDAY));
 
 describe('recent history', () => {
   it('shows the year only for a log from another year', async () => {
-    await renderProfile({ logs: createLogsOn('2027-01-08', '2026-12-30') });
+    await renderProfile({ logs: createLogsOnDates('2027-01-08', '2026-12-30') });
 
     expect(screen.getByText('Jan 8 · Hands')).toBeOnTheScreen();
     expect(screen.getByText('Dec 30, 2026 · Hands')).toBeOnTheScreen();
@@ -33,7 +29,7 @@ describe('recent history', () => {
 describe('progress', () => {
   it('shows the streak, the totals of the month and the days of the week', async () => {
     await renderProfile({
-      logs: createLogsOn('2027-01-08', '2027-01-08', '2027-01-04', '2026-12-30'),
+      logs: createLogsOnDates('2027-01-08', '2027-01-08', '2027-01-04', '2026-12-30'),
     });
 
     expect(screen.getByLabelText('Week streak: 2')).toBeOnTheScreen();
@@ -46,14 +42,14 @@ describe('progress', () => {
   it("starts the week on the device's first weekday", async () => {
     setFirstWeekday(Weekday.MONDAY);
 
-    await renderProfile({ logs: createLogsOn('2027-01-04', '2027-01-03') });
+    await renderProfile({ logs: createLogsOnDates('2027-01-04', '2027-01-03') });
 
     expect(screen.getByLabelText('Week streak: 2')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Sunday, January 10/)).toBeOnTheScreen();
   });
 
   it('moves to the next week at midnight', async () => {
-    await renderProfile({ logs: createLogsOn('2027-01-01') });
+    await renderProfile({ logs: createLogsOnDates('2027-01-01') });
     expect(screen.getByLabelText('Week streak: 1')).toBeOnTheScreen();
 
     await advanceTime(MS_UNTIL_MIDNIGHT);
@@ -63,7 +59,7 @@ describe('progress', () => {
   });
 
   it('moves to the current month on foreground', async () => {
-    await renderProfile({ logs: createLogsOn('2027-01-08') });
+    await renderProfile({ logs: createLogsOnDates('2027-01-08') });
     await setAppState('background');
 
     jest.setSystemTime(new Date(2027, 1, 1, 8));
@@ -75,7 +71,7 @@ describe('progress', () => {
 
 describe('settings', () => {
   it('applies and stores a language at once, including its date format', async () => {
-    await renderProfile({ logs: createLogsOn('2027-01-08') });
+    await renderProfile({ logs: createLogsOnDates('2027-01-08') });
 
     await pressButton(/^Language/);
     await pressControl('radio', '日本語');

@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { returnFromBackground } from './appState';
-import { advanceTime, pressButton, pressControl } from './interactions';
-import { renderProfile } from './profileDriver';
-import type { RenderAppOptions } from './renderApp';
+import type { RenderAppOptions } from '@test/renderApp';
+import { returnFromBackground } from '@test/support/appState';
+import { advanceTime, pressButton, pressControl } from '@test/support/interactions';
+import { renderProfile } from '@test/support/profileDriver';
 
 const ENABLED_OPTIONS = {
   notificationPermission: 'granted',

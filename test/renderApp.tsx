@@ -3,7 +3,6 @@ import { useLocales } from 'expo-localization';
 
 import { App } from '@/App';
 import type { SessionLog } from '@/domain/sessionLog';
-import type { Services } from '@/services/services';
 import { writeSessionLogs } from '@/storage/sessionLogs';
 import { type Settings, storedSettings } from '@/storage/settings';
 import { createFakeBackupFiles } from '@dev/backupFiles.fake';
@@ -13,13 +12,13 @@ import { createFakeFaceTracker } from '@dev/faceTracker.fake';
 import type { LaunchOptions } from '@dev/launchOptions';
 import { createFakeReminders } from '@dev/reminders.fake';
 import { createFakeSpeech } from '@dev/speech.fake';
+import { installFakeAppState } from '@test/support/appState';
+import { installFakeBackHandler } from '@test/support/backHandler';
+import { advanceTime } from '@test/support/interactions';
 
 import appConfig from '../app.json';
-import { installFakeAppState } from './appState';
-import { installFakeBackHandler } from './backHandler';
-import { advanceTime } from './interactions';
 
-// A low frame rate keeps tests fast that advance minutes of session time.
+// A low frame rate shortens the tests that advance minutes of session time.
 const TRACKER_FRAME_INTERVAL_MS = 500;
 
 export interface RenderAppOptions extends Omit<LaunchOptions, 'logCount'> {
@@ -27,8 +26,6 @@ export interface RenderAppOptions extends Omit<LaunchOptions, 'logCount'> {
   /** Merged into storage. The disclaimer is accepted unless this says otherwise. */
   settings?: Partial<Settings>;
   logs?: SessionLog[];
-  /** Replaces default fakes. */
-  services?: Partial<Services>;
 }
 
 export function createFakeServices(options: LaunchOptions = {}) {
@@ -46,7 +43,7 @@ export function createFakeServices(options: LaunchOptions = {}) {
   };
 }
 
-/** Renders the whole app on fake timers and returns its default fakes. Storage is kept. */
+/** Renders the whole app on fake timers and returns its fakes. Storage is kept. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { deviceLanguage = 'en-US', settings, logs = [] } = options;
   jest.useFakeTimers({ now: Date.now() });
@@ -57,7 +54,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   await writeSessionLogs(logs);
 
   const fakes = createFakeServices(options);
-  await renderAsync(<App services={{ ...fakes, ...options.services }} />);
+  await renderAsync(<App services={fakes} />);
   // The first flush completes the storage reads, and the second the first screen's effects.
   await advanceTime(0);
   await advanceTime(0);

@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { storedSettings } from '@/storage/settings';
-
-import { setAppState } from './appState';
-import { createSessionLog } from './factories';
-import { advanceTime, pressButton, pressControl } from './interactions';
-import { renderApp, type RenderAppOptions } from './renderApp';
-import { renderSubscriberApp } from './sessionDriver';
+import { renderApp, type RenderAppOptions } from '@test/renderApp';
+import { setAppState } from '@test/support/appState';
+import { createSessionLog } from '@test/support/factories';
+import { advanceTime, pressButton, pressControl } from '@test/support/interactions';
+import { renderSubscriberApp } from '@test/support/sessionDriver';
 
 const LOCKED_HINT = 'Guided sessions need a subscription.';
 
@@ -108,7 +107,7 @@ describe('Scenario Detail', () => {
 
   it('shows the tool guide only when the method is tool', async () => {
     await renderScenarioDetail();
-    expect(screen.queryByText('Using the tool')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Using the tool')).toBeNull();
 
     await pressControl('radio', 'Tool');
 
@@ -125,7 +124,7 @@ describe('Scenario Detail', () => {
     expect(screen.getByText(instruction)).toBeOnTheScreen();
 
     await pressButton(/^Forehead sweep/);
-    expect(screen.queryByText(instruction)).not.toBeOnTheScreen();
+    expect(screen.queryByText(instruction)).toBeNull();
   });
 
   it('opens the acupoint of a press step for a free user, beyond the free map cards', async () => {

@@ -3,9 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as sessionProgress from '@/hooks/useSessionProgress';
 import { storedSettings } from '@/storage/settings';
-
-import { setAppState } from './appState';
-import { pressButton } from './interactions';
+import { setAppState } from '@test/support/appState';
+import { pressButton } from '@test/support/interactions';
 import {
   advanceSession,
   COUNTDOWN_MS,
@@ -13,7 +12,7 @@ import {
   renderSession,
   renderSubscriberApp,
   skipSteps,
-} from './sessionDriver';
+} from '@test/support/sessionDriver';
 
 const POSITIONING_PROMPT = 'Prop your phone at eye level';
 
@@ -108,11 +107,20 @@ describe('controls', () => {
     );
   });
 
-  it('continues on a press anywhere on the tool card, and asks again after Previous', async () => {
+  it('continues on a press anywhere on the tool card', async () => {
     await renderSession({ settings: { method: 'tool' } });
     await skipSteps(1);
 
     await userEvent.press(screen.getByText('Light pressure, always with oil.'));
+
+    expect(screen.getByText('Get ready')).toBeVisible();
+  });
+
+  it('shows the tool card when Previous returns to a hands step', async () => {
+    await renderSession({ settings: { method: 'tool' } });
+    await skipSteps(1);
+    await pressButton('Continue');
+
     await pressButton('Previous step');
 
     expect(screen.getByText('Put down your tool — use fingertips now')).toBeVisible();
@@ -148,7 +156,7 @@ describe('speech', () => {
     });
   });
 
-  it('stops on mute and stores the setting', async () => {
+  it('stops on mute, also for later steps', async () => {
     const { speech } = await renderSession();
 
     await pressButton('Mute voice');
@@ -156,6 +164,13 @@ describe('speech', () => {
 
     await skipSteps(1);
     expect(speech.getActiveText()).toBeNull();
+  });
+
+  it('stores voiceCuesEnabled: false on mute', async () => {
+    await renderSession();
+
+    await pressButton('Mute voice');
+
     expect(await storedSettings.read()).toMatchObject({ voiceCuesEnabled: false });
   });
 });
@@ -171,7 +186,7 @@ it('renders the screen once per rep', async () => {
   expect(renderSpy).toHaveBeenCalledTimes(2);
 });
 
-it('continues after the subscription expires', async () => {
+it('continues after the store revokes the subscription', async () => {
   const { billing } = await renderSession();
 
   billing.setRecords([]);

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
 
 import { readSessionLogs } from '@/storage/sessionLogs';
-
-import { setAppState } from './appState';
-import { pressHardwareBack } from './backHandler';
-import { pressButton } from './interactions';
+import { setAppState } from '@test/support/appState';
+import { pressHardwareBack } from '@test/support/backHandler';
+import { pressButton } from '@test/support/interactions';
 import {
   advanceSession,
   COUNTDOWN_MS,
@@ -18,34 +15,22 @@ import {
   renderSession,
   renderSubscriberApp,
   skipSteps,
-} from './sessionDriver';
-import { failNextStorageWrite } from './storageFailures';
+} from '@test/support/sessionDriver';
+import { failNextStorageWrite } from '@test/support/storageFailures';
+import { installFakeWakeLock, isWakeLockHeld } from '@test/support/wakeLock';
 
 jest.mock('expo-keep-awake');
-
-let wakeLockCount = 0;
-
-function useFakeKeepAwake() {
-  useEffect(() => {
-    wakeLockCount++;
-    return () => {
-      wakeLockCount--;
-    };
-  }, []);
-}
 
 function getResources({ camera, faceTracker, speech }: Awaited<ReturnType<typeof renderSession>>) {
   return {
     camera: camera.isPreviewMounted(),
     tracker: faceTracker.isRunning(),
-    wakeLock: wakeLockCount > 0,
+    wakeLock: isWakeLockHeld(),
     speech: speech.getActiveText(),
   };
 }
 
-beforeEach(() => {
-  jest.mocked(useKeepAwake).mockImplementation(useFakeKeepAwake);
-});
+beforeEach(installFakeWakeLock);
 
 describe('end confirmation', () => {
   it('stops the timer while it is open', async () => {

@@ -2,10 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { storedSettings } from '@/storage/settings';
-
-import { pressButton } from './interactions';
-import { renderApp } from './renderApp';
-import { failNextStorageWrite } from './storageFailures';
+import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/support/interactions';
+import { failNextStorageWrite } from '@test/support/storageFailures';
 
 describe('first launch', () => {
   beforeEach(() => renderApp({ settings: { disclaimerAccepted: false } }));

@@ -5,8 +5,7 @@ import { storedFavorites } from '@/storage/favorites';
 import { storedProofEntries } from '@/storage/proofEntries';
 import { readSessionLogs } from '@/storage/sessionLogs';
 import { storedSettings } from '@/storage/settings';
-
-import fixture from './fixtures/storage-v1.json';
+import fixture from '@test/fixtures/storage-v1.json';
 
 describe('storage format version 1', () => {
   beforeEach(() =>

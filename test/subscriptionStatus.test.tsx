@@ -3,10 +3,9 @@ import { Linking, Platform } from 'react-native';
 
 import type { EntitlementRecord } from '@/domain/entitlementRecord';
 import { createPurchaseRecord } from '@dev/billing.fake';
-
-import { advanceTime, openTab, pressButton } from './interactions';
-import { renderApp } from './renderApp';
-import { seedEntitlementCache, SUBSCRIBE_YEARLY_LABEL } from './subscriptionFixtures';
+import { advanceTime, pressButton } from '@test/support/interactions';
+import { installFixedClock, renderProfile } from '@test/support/profileDriver';
+import { seedEntitlementCache, SUBSCRIBE_YEARLY_LABEL } from '@test/support/subscriptionDriver';
 
 const expiresAt = new Date(2099, 0, 2).toISOString();
 const yearly = { ...createPurchaseRecord('yearly'), expiresAt };
@@ -19,11 +18,8 @@ const retained = {
   unlimitedFavorites: false,
 } as const;
 
-async function renderProfile(options?: Parameters<typeof renderApp>[0]) {
-  const fakes = await renderApp(options);
-  await openTab('Profile');
-  return fakes;
-}
+// seedEntitlementCache dates the cache before renderProfile sets the clock.
+beforeEach(installFixedClock);
 
 describe('SubscriptionStatusCard', () => {
   it.each<[string, EntitlementRecord[], string[], string[]]>([
@@ -44,16 +40,19 @@ describe('SubscriptionStatusCard', () => {
       ['Guided routines and full map', 'Active until Jan 2, 2099'],
       [],
     ],
-  ])('shows the status and actions for %s', async (_, records, expectedTexts, expectedActions) => {
-    await seedEntitlementCache(records, 0);
-    await renderProfile({ billingMode: 'unavailable' });
+  ])(
+    'shows the status and actions for %s',
+    async (_description, records, expectedTexts, expectedActions) => {
+      await seedEntitlementCache(records, 0);
+      await renderProfile({ billingMode: 'unavailable' });
 
-    expectedTexts.forEach((text) => expect(screen.getByText(text)).toBeVisible());
-    const actions = ['Manage', 'Subscribe'].filter((name) =>
-      screen.queryByRole('button', { name }),
-    );
-    expect(actions).toEqual(expectedActions);
-  });
+      expectedTexts.forEach((text) => expect(screen.getByText(text)).toBeVisible());
+      const actions = ['Manage', 'Subscribe'].filter((name) =>
+        screen.queryByRole('button', { name }),
+      );
+      expect(actions).toEqual(expectedActions);
+    },
+  );
 
   it('leads from a stale cache to the confirmation', async () => {
     await seedEntitlementCache([lifetime], 8);

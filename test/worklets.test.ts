@@ -1,10 +1,9 @@
 import { useAnimatedProps, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { storedFavorites } from '@/storage/favorites';
-
-import { openTab, pressButton } from './interactions';
-import { renderApp } from './renderApp';
-import { renderSession } from './sessionDriver';
+import { renderApp } from '@test/renderApp';
+import { seedFavorites } from '@test/support/acupointDriver';
+import { openTab, pressButton } from '@test/support/interactions';
+import { renderSession } from '@test/support/sessionDriver';
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual<Record<string, () => unknown>>('react-native-reanimated');
@@ -57,7 +56,7 @@ it('reaches only worklets from the animations of a diagram, a session and a shee
 });
 
 it('reaches only worklets from the swipe animation of a favorite', async () => {
-  await storedFavorites.update(() => [{ acupointId: 'ST6', createdAt: new Date().toISOString() }]);
+  await seedFavorites(['ST6']);
   await renderApp();
   await openTab('Favorites');
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { addFavorites, getAcupointRow, openAcupoint, swipeLeft } from '../acupointActions';
+import { addFavorites, getAcupointRow, openAcupoint, swipeLeft } from '../acupointDriver';
 import { test } from '../fixtures';
 
 async function scrollToEnd(page: Page) {

@@ -1,16 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
 import { type AppDriver, test } from '../fixtures';
-import { openToolSession, waitForTimerStart } from '../sessionDriver';
-
-/** Longer than any phase; the timer stops at the next tool card or at the finish. */
-const PHASE_FAST_FORWARD_MS = 600_000;
+import { fastForwardPhase, openToolSession, waitForTimerStart } from '../sessionDriver';
+import { failStorageWrites } from '../storageFailures';
 
 async function runFirstTwoPhases(page: Page, app: AppDriver) {
-  await openToolSession({ page, app }, 'cheeks');
+  await openToolSession(page, app, 'cheeks');
   for (let phaseIndex = 0; phaseIndex < 2; phaseIndex++) {
     await waitForTimerStart(page);
-    await page.clock.fastForward(PHASE_FAST_FORWARD_MS);
+    await fastForwardPhase(page);
     await app.pressButton(app.t('common.continue'));
   }
   await waitForTimerStart(page);
@@ -18,7 +16,7 @@ async function runFirstTwoPhases(page: Page, app: AppDriver) {
 
 test('post-session after a completed session', async ({ page, app }) => {
   await runFirstTwoPhases(page, app);
-  await page.clock.fastForward(PHASE_FAST_FORWARD_MS);
+  await fastForwardPhase(page);
   await page.getByRole('radio', { name: app.t('feedback.feelings.4'), exact: true }).click();
   await app.captureScreen('post-session');
 
@@ -41,11 +39,7 @@ test('post-session after a session that ended early', async ({ page, app }) => {
   await app.captureScreen('post-session-note-too-long');
 
   await noteInput.fill(note);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('Storage is full');
-    };
-  });
+  await failStorageWrites(page);
   await app.pressButton(app.t('common.save'));
   await app.captureScreen('post-session-save-failed');
 

@@ -1,18 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { chooseBackupFile } from '../backupFiles';
+import { chooseBackupFile } from '../backupDriver';
 import { test } from '../fixtures';
+import { failStorageWrites } from '../storageFailures';
 
 const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
-
-function failStorageWrites(page: Page) {
-  return page.evaluate(() => {
-    Storage.prototype.setItem = Storage.prototype.removeItem = () => {
-      throw new Error('Storage is full');
-    };
-  });
-}
 
 test('profile without logs', async ({ app }) => {
   await app.launchApp();

@@ -5,7 +5,7 @@ import { openToolSession, waitForTimerStart } from '../sessionDriver';
 
 test('session steps', async ({ page, app }) => {
   const skipStep = () => app.pressButton(app.t('session.controls.skip'));
-  await openToolSession({ page, app }, 'brows');
+  await openToolSession(page, app, 'brows');
   await app.captureScreen('session-positioning');
   await waitForTimerStart(page);
   await app.captureScreen('session-countdown');
@@ -40,7 +40,7 @@ test('session steps', async ({ page, app }) => {
 });
 
 test('session interruptions', async ({ page, app }) => {
-  await openToolSession({ page, app }, 'evening', { trackerMode: 'dropout' });
+  await openToolSession(page, app, 'evening', { trackerMode: 'dropout' });
   await waitForTimerStart(page);
   await page.getByText(app.t('camera.faceLost.title')).waitFor();
   await app.captureScreen('session-face-lost');

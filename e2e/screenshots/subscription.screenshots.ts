@@ -7,11 +7,11 @@ import { createPurchaseRecord } from '@dev/billing.fake';
 import type { LaunchOptions } from '@dev/launchOptions';
 
 import { type AppDriver, test, VERIFY_PATH } from '../fixtures';
+import { requestSession } from '../sessionDriver';
 
 async function openPaywall(app: AppDriver, options?: LaunchOptions) {
   await app.launchApp(options);
-  await app.pressButton(app.t('routines.scenarios.jaw.title'));
-  await app.pressButton(app.t('routines.start'));
+  await requestSession(app, 'jaw');
 }
 
 function pressSubscribe(app: AppDriver) {

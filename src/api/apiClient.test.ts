@@ -37,7 +37,7 @@ describe('verifyProofs', () => {
     ['an HTML body', 200, '<html></html>'],
     ['too few results', 200, JSON.stringify({ results: [] })],
     ['a malformed expiry', 200, JSON.stringify({ results: [{ ...RESULT, expiresAt: 'soon' }] })],
-  ])('rejects a response with %s', async (_name, status, body) => {
+  ])('rejects a response with %s', async (_description, status, body) => {
     const client = createClientWithServer(() => Promise.resolve(new Response(body, { status })));
 
     await expect(client.verifyProofs(PROOFS)).rejects.toThrow();

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { ACUPOINT_IDS, type AcupointId } from '@/content/acupointIds';
+import { ACUPOINT_IDS } from '@/content/acupointIds';
 import { METHODS } from '@/content/methods';
 import { SCENARIO_IDS } from '@/content/scenarioIds';
-import { createSessionLog } from '@test/factories';
+import { createFavorites, createSessionLog } from '@test/support/factories';
 
 import { parseBackup, serializeBackup } from './backup';
 import { planFavoriteMerge, planMerge } from './backupMerge';
@@ -41,14 +41,6 @@ const backupArbitrary = fc.record({
     { selector: ({ acupointId }) => acupointId },
   ),
 });
-
-/** Each favorite is newer than the previous one. */
-function createFavorites(...acupointIds: AcupointId[]) {
-  return acupointIds.map((acupointId, index) => ({
-    acupointId,
-    createdAt: new Date(index).toISOString(),
-  }));
-}
 
 describe('export followed by import', () => {
   it('loses nothing, through UTF-8 encoding', () => {

@@ -28,7 +28,7 @@ describe('getWeekDates', () => {
     [1, '2026-12-28', '2027-01-03'],
     [6, '2027-01-02', '2027-01-08'],
   ])(
-    'with firstWeekday %i puts Sunday 2027-01-03 in %s to %s',
+    'with firstWeekday %i returns %s to %s for Sunday 2027-01-03',
     (firstWeekday, firstDate, lastDate) => {
       const dates = getWeekDates('2027-01-03', firstWeekday);
 

@@ -97,19 +97,24 @@ describe('deriveEntitlements', () => {
     ['7 days and 1 ms old', 7 * DAY_MS + 1, false],
     ['exactly 1 day in the future', -DAY_MS, true],
     ['1 day and 1 ms in the future', -DAY_MS - 1, false],
-  ])('when checkedAt is %s (age %d ms), returns every benefit as %s', (_, ageMs, isGranted) => {
-    expect(deriveEntitlements(createCache(yearly, lifetime), CHECKED_AT_MS + ageMs)).toMatchObject({
-      guided: isGranted,
-      fullMap: isGranted,
-      unlimitedFavorites: isGranted,
-      needsConfirmation: !isGranted,
-    });
-  });
+  ])(
+    'when checkedAt is %s (age %d ms), returns every benefit as %s',
+    (_description, ageMs, isGranted) => {
+      expect(
+        deriveEntitlements(createCache(yearly, lifetime), CHECKED_AT_MS + ageMs),
+      ).toMatchObject({
+        guided: isGranted,
+        fullMap: isGranted,
+        unlimitedFavorites: isGranted,
+        needsConfirmation: !isGranted,
+      });
+    },
+  );
 
   it.each([
     ['1 ms before', -1, true],
     ['at', 0, false],
-  ])('%s expiresAt (offset %d ms), returns guided: %s', (_, offsetMs, guided) => {
+  ])('%s expiresAt (offset %d ms), returns guided: %s', (_description, offsetMs, guided) => {
     const nowMs = CHECKED_AT_MS + 3 * DAY_MS + offsetMs;
     expect(deriveEntitlements(createCache(monthly), nowMs).guided).toBe(guided);
   });
@@ -136,22 +141,28 @@ describe('deriveEntitlements', () => {
       4,
     ],
     ['a stale cache has no records', false, [], 8],
-  ])('when %s, returns needsConfirmation: %s', (_, needsConfirmation, records, ageDays) => {
-    const entitlements = deriveEntitlements(
-      createCache(...records),
-      CHECKED_AT_MS + ageDays * DAY_MS,
-    );
-    expect(entitlements).toMatchObject({ source: 'none', needsConfirmation });
-  });
+  ])(
+    'when %s, returns needsConfirmation: %s',
+    (_description, needsConfirmation, records, ageDays) => {
+      const entitlements = deriveEntitlements(
+        createCache(...records),
+        CHECKED_AT_MS + ageDays * DAY_MS,
+      );
+      expect(entitlements).toMatchObject({ source: 'none', needsConfirmation });
+    },
+  );
 
   it.each([
     ['lifetime', true, lifetime],
     ['retained favorites', true, retainedFavorites],
     ['yearly', false, yearly],
-  ])('for a stale %s record, returns needsFavoritesConfirmation: %s', (_, expected, record) => {
-    const entitlements = deriveEntitlements(createCache(record), CHECKED_AT_MS + 8 * DAY_MS);
-    expect(entitlements.needsFavoritesConfirmation).toBe(expected);
-  });
+  ])(
+    'for a stale %s record, returns needsFavoritesConfirmation: %s',
+    (_description, expected, record) => {
+      const entitlements = deriveEntitlements(createCache(record), CHECKED_AT_MS + 8 * DAY_MS);
+      expect(entitlements.needsFavoritesConfirmation).toBe(expected);
+    },
+  );
 });
 
 describe('getNextExpiryMs', () => {

@@ -1,5 +1,5 @@
 import type { TranslationKey } from '@/i18n/translations';
-import { runSession, type SessionInput, SHORT_ROUTINE } from '@test/sessionStates';
+import { runSession, type SessionInput, SHORT_ROUTINE } from '@test/support/sessionStates';
 
 import { getCueKeys } from './sessionCue';
 import { createSessionState } from './sessionReducer';

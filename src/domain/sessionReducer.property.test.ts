@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { METHODS } from '@/content/methods';
 import { getRoutineSteps } from '@/content/routines';
 import { SCENARIO_IDS } from '@/content/scenarioIds';
-import { applyInput, runSession, type SessionInput } from '@test/sessionStates';
+import { applyInput, runSession, type SessionInput } from '@test/support/sessionStates';
 
 import { createSessionState } from './sessionReducer';
 import {

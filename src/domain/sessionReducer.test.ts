@@ -1,4 +1,9 @@
-import { applyInput, runSession, type SessionInput, SHORT_ROUTINE } from '@test/sessionStates';
+import {
+  applyInput,
+  runSession,
+  type SessionInput,
+  SHORT_ROUTINE,
+} from '@test/support/sessionStates';
 
 import { createSessionState, reduceSession } from './sessionReducer';
 import { getPrompt, isTimerRunning, type SessionPrompt } from './sessionState';

@@ -1,4 +1,4 @@
-import { runSession } from '@test/sessionStates';
+import { runSession } from '@test/support/sessionStates';
 
 import {
   getCountdownNumber,

@@ -1,4 +1,4 @@
-import { createSessionLog } from '@test/factories';
+import { createLogsOnDates, createSessionLog } from '@test/support/factories';
 
 import type { SessionLog } from './sessionLog';
 import { createLogIndex, getCalendarDay, getMonthTotals, getWeekStreak } from './statistics';
@@ -16,10 +16,6 @@ function createLogAt(localDateTime: string, utcOffsetHours = 0) {
   });
 }
 
-function createLogsOn(...dates: string[]) {
-  return dates.map((date) => createLogAt(`${date}T12:00`));
-}
-
 function countStreak(logs: SessionLog[], today: string, firstWeekday = SUNDAY) {
   return getWeekStreak(createLogIndex(logs), today, firstWeekday);
 }
@@ -31,36 +27,36 @@ describe('getWeekStreak', () => {
   });
 
   it('counts a week with several sessions once', () => {
-    expect(countStreak(createLogsOn('2027-01-08', '2027-01-08', '2027-01-04'), '2027-01-09')).toBe(
-      1,
-    );
+    expect(
+      countStreak(createLogsOnDates('2027-01-08', '2027-01-08', '2027-01-04'), '2027-01-09'),
+    ).toBe(1);
   });
 
   it('counts consecutive weeks across a year boundary', () => {
-    expect(countStreak(createLogsOn('2027-01-09', '2026-12-27', '2026-12-26'), '2027-01-09')).toBe(
-      3,
-    );
+    expect(
+      countStreak(createLogsOnDates('2027-01-09', '2026-12-27', '2026-12-26'), '2027-01-09'),
+    ).toBe(3);
   });
 
   it('stops at a week without a session', () => {
-    expect(countStreak(createLogsOn('2027-01-09', '2026-12-26'), '2027-01-09')).toBe(1);
+    expect(countStreak(createLogsOnDates('2027-01-09', '2026-12-26'), '2027-01-09')).toBe(1);
   });
 
   it('keeps the streak through the last day of a week without a session', () => {
-    expect(countStreak(createLogsOn('2027-01-02', '2026-12-26'), '2027-01-09')).toBe(2);
+    expect(countStreak(createLogsOnDates('2027-01-02', '2026-12-26'), '2027-01-09')).toBe(2);
   });
 
   it('returns 0 after the midnight that ends a week without a session', () => {
-    expect(countStreak(createLogsOn('2027-01-02', '2026-12-26'), '2027-01-10')).toBe(0);
+    expect(countStreak(createLogsOnDates('2027-01-02', '2026-12-26'), '2027-01-10')).toBe(0);
   });
 
   it.each([
     [SUNDAY, 2],
     [MONDAY, 1],
   ])('with firstWeekday %i counts Saturday and Sunday as %i', (firstWeekday, expectedStreak) => {
-    expect(countStreak(createLogsOn('2027-01-10', '2027-01-09'), '2027-01-10', firstWeekday)).toBe(
-      expectedStreak,
-    );
+    expect(
+      countStreak(createLogsOnDates('2027-01-10', '2027-01-09'), '2027-01-10', firstWeekday),
+    ).toBe(expectedStreak);
   });
 
   it('assigns a session that crosses midnight to the week in which it ended', () => {
@@ -95,7 +91,7 @@ describe('getWeekStreak', () => {
   });
 
   it('ignores a log dated weeks ahead', () => {
-    expect(countStreak(createLogsOn('2027-06-01'), '2027-01-09')).toBe(0);
+    expect(countStreak(createLogsOnDates('2027-06-01'), '2027-01-09')).toBe(0);
   });
 });
 
@@ -126,7 +122,7 @@ describe('getMonthTotals', () => {
 
 describe('getCalendarDay', () => {
   it('counts the sessions of the date', () => {
-    const logIndex = createLogIndex(createLogsOn('2027-01-09', '2027-01-08', '2027-01-08'));
+    const logIndex = createLogIndex(createLogsOnDates('2027-01-09', '2027-01-08', '2027-01-08'));
 
     expect(getCalendarDay(logIndex, '2027-01-08', '2027-01-09')).toEqual({
       date: '2027-01-08',

@@ -12,8 +12,12 @@ const OCCLUDED_NAMES = ['contourEye', 'contourNose', 'jawAngle', 'jawLower'];
 function createFace({ rollDegrees = 0, yawDegrees = 0, centerX = 200, scale = 1 } = {}): Point[] {
   const yawRadians = (yawDegrees * Math.PI) / 180;
   return LANDMARKS.map(({ x, y, z }) => {
-    const turned = { x: x * Math.cos(yawRadians) + z * Math.sin(yawRadians), y };
-    const offset = transformOffset(turned, PIXELS_PER_MM * scale, (rollDegrees * Math.PI) / 180);
+    const rotatedPoint = { x: x * Math.cos(yawRadians) + z * Math.sin(yawRadians), y };
+    const offset = transformOffset(
+      rotatedPoint,
+      PIXELS_PER_MM * scale,
+      (rollDegrees * Math.PI) / 180,
+    );
     return addOffset({ x: centerX, y: 400 }, offset);
   });
 }
@@ -106,7 +110,7 @@ describe('outliers', () => {
     expect(getMaxErrorMm(playFrames(OCCLUDED_FACE, 60), NEUTRAL_FACE)).toBeLessThan(1);
   });
 
-  it('recovers from a hand on the first frame', () => {
+  it('recovers from an occlusion on the first frame', () => {
     const playFrames = createPlayback();
     playFrames(OCCLUDED_FACE, 30);
 

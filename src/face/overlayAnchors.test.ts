@@ -10,11 +10,11 @@ function getColumnsPerSide(path: FacePath) {
 }
 
 describe('getOverlayAnchors', () => {
-  it('puts a left path on the left of the mirrored view', () => {
+  it('positions a left path on the left of the mirrored view', () => {
     expect(Math.max(...getColumnsPerSide(getFacePath('cheekbone.left')).flat())).toBeLessThan(0);
   });
 
-  it('puts a right path on the right of the mirrored view', () => {
+  it('positions a right path on the right of the mirrored view', () => {
     expect(Math.min(...getColumnsPerSide(getFacePath('cheekbone.right')).flat())).toBeGreaterThan(
       0,
     );

@@ -6,8 +6,8 @@ import { ServicesContext } from '@/context/ServicesContext';
 import type { FacePath } from '@/face/facePath';
 import { FACE_LOST_TIMEOUT_MS } from '@/services/faceTracker';
 import { createFakeFaceTracker } from '@dev/faceTracker.fake';
-import { advanceTime } from '@test/interactions';
 import { createFakeServices } from '@test/renderApp';
+import { advanceTime } from '@test/support/interactions';
 
 import { useTrackedAnchors } from './useTrackedAnchors';
 

@@ -1,5 +1,5 @@
 import { type Locale, LOCALES } from '@/domain/locale';
-import { getTranslationEntries } from '@test/translationEntries';
+import { getTranslationEntries } from '@test/support/translationEntries';
 
 const CLAIM_PATTERNS: Record<Locale, RegExp> = {
   en: /\b(treat|cure|detox|drain|lift|slim|anti-ag)/i,

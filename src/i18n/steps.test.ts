@@ -3,7 +3,7 @@ import { METHODS } from '@/content/methods';
 import { getRoutineSteps } from '@/content/routines';
 import { SCENARIO_IDS } from '@/content/scenarioIds';
 import { type Locale, LOCALES } from '@/domain/locale';
-import { getTranslationEntries } from '@test/translationEntries';
+import { getTranslationEntries } from '@test/support/translationEntries';
 
 import type { TranslationKey } from './translations';
 
@@ -41,35 +41,35 @@ function convertToKatakana(hiragana: string) {
   );
 }
 
-function createTranslator(locale: Locale) {
+function createStringLookup(locale: Locale) {
   const texts = new Map(getTranslationEntries(locale));
   return (key: TranslationKey) => texts.get(key) ?? '';
 }
 
 describe.each(LOCALES)('%s step strings', (locale) => {
-  const translate = createTranslator(locale);
+  const getString = createStringLookup(locale);
 
   it('exist for every step', () => {
     const keys = STEPS.flatMap((step) => [step.titleKey, step.spokenTitleKey, step.instructionKey]);
 
-    expect(keys.filter((key) => translate(key) === '')).toEqual([]);
+    expect(keys.filter((key) => getString(key) === '')).toEqual([]);
   });
 
   it('fit a title on one line', () => {
-    const titles = STEPS.map((step) => translate(step.titleKey));
+    const titles = STEPS.map((step) => getString(step.titleKey));
 
     expect(titles.filter(({ length }) => length > MAX_LINE_LENGTHS[locale])).toEqual([]);
   });
 
   it('fit an instruction on two lines', () => {
-    const instructions = STEPS.map((step) => translate(step.instructionKey));
+    const instructions = STEPS.map((step) => getString(step.instructionKey));
 
     expect(instructions.filter(({ length }) => length > 2 * MAX_LINE_LENGTHS[locale])).toEqual([]);
   });
 
   it('can be spoken within the 6 s countdown', () => {
     const longUtterances = STEPS.map(
-      (step) => translate(step.spokenTitleKey) + translate(step.instructionKey),
+      (step) => getString(step.spokenTitleKey) + getString(step.instructionKey),
     ).filter((text) => estimateSpeechSeconds(text, locale) + SENTENCE_PAUSE_SECONDS >= 6);
 
     expect(longUtterances).toEqual([]);
@@ -78,7 +78,7 @@ describe.each(LOCALES)('%s step strings', (locale) => {
   it('mention the bone in every step near the eyes', () => {
     const instructions = STEPS.filter(({ pathId }) =>
       /^(brow|underEye|BL2|EX-HN4|TE23|ST2)/.test(pathId),
-    ).map((step) => translate(step.instructionKey));
+    ).map((step) => getString(step.instructionKey));
 
     expect(instructions.filter((text) => !/bone|骨/.test(text))).toEqual([]);
   });
@@ -86,31 +86,31 @@ describe.each(LOCALES)('%s step strings', (locale) => {
   it.each(SCENARIO_IDS)('say to wipe the fingertips before the first %s press by hand', (id) => {
     const firstPress = getRoutineSteps(id, 'hands').find(({ phase }) => phase === 'acupressure');
 
-    expect(firstPress && translate(firstPress.instructionKey)).toMatch(/Wipe|擦净|指をふいて/);
+    expect(firstPress && getString(firstPress.instructionKey)).toMatch(/Wipe|擦净|指をふいて/);
   });
 
   it('name each pressed point as the acupoint list does', () => {
     for (const { acupointId, titleKey } of STEPS) {
       if (acupointId === null) continue;
-      expect(translate(titleKey)).toContain(translate(getAcupoint(acupointId).nameKey));
+      expect(getString(titleKey)).toContain(getString(getAcupoint(acupointId).nameKey));
     }
   });
 });
 
 describe('spoken titles', () => {
   it('give Japanese point names in katakana', () => {
-    const translate = createTranslator('ja');
+    const getString = createStringLookup('ja');
 
     for (const { acupointId, spokenTitleKey } of STEPS) {
       if (acupointId === null) continue;
       const expectedName = convertToKatakana(getAcupoint(acupointId).names.kana);
-      expect(translate(spokenTitleKey)).toBe(`${expectedName}を押す`);
+      expect(getString(spokenTitleKey)).toBe(`${expectedName}を押す`);
     }
   });
 
   it('contain no polyphonic or rare character of a Chinese point name', () => {
-    const translate = createTranslator('zh');
-    const titles = STEPS.map((step) => translate(step.spokenTitleKey));
+    const getString = createStringLookup('zh');
+    const titles = STEPS.map((step) => getString(step.spokenTitleKey));
 
     expect(titles.filter((title) => /[攒浆地髎]/.test(title))).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import type { Locale } from '@/domain/locale';
-import { getTranslationEntries } from '@test/translationEntries';
+import { getTranslationEntries } from '@test/support/translationEntries';
 
 const STYLE_RULES: [locale: Locale, rule: string, violationPattern: RegExp][] = [
   ['en', 'use typographic quotes and ellipses', /['"]|\.\.\./],

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { getElement } from '@/face/arrayElement';
-import { LANDMARKS } from '@/face/landmarks';
+import { CHIN_ID, LANDMARKS } from '@/face/landmarks';
 import { getDistance, type Point } from '@/face/point';
 import type { FaceTrackerFrame, FaceTrackerModule } from '@modules/face-tracker';
 import { createRegions, ML_KIT_FACE, VISION_FACE } from '@test/support/detectorRegions';
@@ -11,7 +11,6 @@ import { createNativeFaceTracker } from './nativeFaceTracker';
 
 const TARGET = { viewTag: 7, viewSize: { width: 400, height: 800 } };
 const PLATFORM_FACE = Platform.OS === 'ios' ? VISION_FACE : ML_KIT_FACE;
-const CHIN_ID = 21;
 // The chin of createFrame() is at (120, 292) in a 300 × 400 image.
 const EXPECTED_CHIN = { x: 140, y: 584 };
 
@@ -89,7 +88,7 @@ describe('frames', () => {
     expect(getDistance(getLandmark(CHIN_ID), EXPECTED_CHIN)).toBeLessThan(2);
   });
 
-  it('places every left landmark to the left of its mirror landmark', async () => {
+  it('positions every left landmark to the left of its mirror landmark', async () => {
     const { emitFrame, getLandmark } = await startTracker();
 
     emitFrame();

@@ -8,7 +8,7 @@ import {
   NEXT_WEEK,
   NOW,
   YESTERDAY,
-} from '@test/storeBillingFactories';
+} from '@test/support/storeBillingFactories';
 
 import { createStoreBilling } from './storeBilling';
 
@@ -113,7 +113,7 @@ describe('sign-in prompts', () => {
 describe('purchase', () => {
   const productId = PRODUCT_IDS.monthly;
 
-  it('sells a subscription to a lifetime owner', async () => {
+  it('purchases a subscription when the account owns lifetime', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValue([lifetimePurchase]);
 

@@ -5,7 +5,7 @@ import {
   NEXT_WEEK,
   NOW,
   YESTERDAY,
-} from '@test/storeBillingFactories';
+} from '@test/support/storeBillingFactories';
 
 import { mapProducts, mapPurchases } from './storeBillingMapping';
 

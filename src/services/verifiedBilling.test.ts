@@ -3,7 +3,7 @@ import { PRODUCT_IDS } from '@/config/products';
 import type { EntitlementRecord, StoreProof, StoreRecord } from '@/domain/entitlementRecord';
 import { storedProofEntries } from '@/storage/proofEntries';
 import { createFakeBilling } from '@dev/billing.fake';
-import { failNextStorageWrite } from '@test/storageFailures';
+import { failNextStorageWrite } from '@test/support/storageFailures';
 
 import { BillingError } from './billing';
 import { createVerifiedBilling } from './verifiedBilling';

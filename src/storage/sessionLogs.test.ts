@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createSampleLogs } from '@dev/sampleLogs';
-import { createSessionLog } from '@test/factories';
+import { createSessionLog } from '@test/support/factories';
 
 import { deleteSessionLog, readSessionLogs, writeSessionLogs } from './sessionLogs';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
-import { failNextStorageWrite } from '@test/storageFailures';
+import { failNextStorageWrite } from '@test/support/storageFailures';
 
 import { createStoredValue } from './storedValue';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { en } from '@/i18n/en';
-import { getRowCodes, openAcupoint, openMap, readFavoriteIds } from '@test/acupointDriver';
-import { openTab, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
+import { getRowCodes, openAcupoint, openMap, readFavoriteIds } from '@test/support/acupointDriver';
+import { openTab, pressButton } from '@test/support/interactions';
 
 it.each([
   [9, 'free'],

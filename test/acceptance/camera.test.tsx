@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/interactions';
-import { openSession, renderSubscriberApp } from '@test/sessionDriver';
+import { pressButton } from '@test/support/interactions';
+import { openSession, renderSubscriberApp } from '@test/support/sessionDriver';
 
 it('check 4: a subscriber with the camera denied gets Permission, which opens the settings', async () => {
   const { camera } = await renderSubscriberApp({ cameraPermission: 'denied' });

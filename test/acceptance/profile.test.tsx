@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { readSessionLogs } from '@/storage/sessionLogs';
-import { openTab, pressButton, pressControl } from '@test/interactions';
-import { finishSession, renderSession } from '@test/sessionDriver';
+import { openTab, pressButton, pressControl } from '@test/support/interactions';
+import { deleteOpenLog, installFixedClock } from '@test/support/profileDriver';
+import { finishSession, renderSession } from '@test/support/sessionDriver';
 
 async function saveRelaxedSession() {
-  jest.useFakeTimers({ now: new Date(2027, 0, 9, 12) });
+  installFixedClock();
   await renderSession();
   await finishSession();
   await pressControl('radio', 'Relaxed');
@@ -29,8 +30,7 @@ it('check 8: after that log is deleted, home shows "No sessions yet"', async () 
   await openTab('Profile');
 
   await pressButton(/^Forehead Unwind/);
-  await pressButton('Delete session');
-  await pressButton('Delete');
+  await deleteOpenLog();
   await openTab('Routines');
 
   expect(screen.getByText('No sessions yet')).toBeOnTheScreen();

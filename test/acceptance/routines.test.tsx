@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
+import { pressButton, pressControl } from '@test/support/interactions';
 
 it('check 1: a fresh install shows 7 routine cards and "No sessions yet"', async () => {
   await renderApp({ userType: 'free', settings: { disclaimerAccepted: false } });

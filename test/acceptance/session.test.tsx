@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/interactions';
-import { advanceSession, COUNTDOWN_MS, FIRST_STEP_MS, renderSession } from '@test/sessionDriver';
+import { pressButton } from '@test/support/interactions';
+import {
+  advanceSession,
+  COUNTDOWN_MS,
+  FIRST_STEP_MS,
+  renderSession,
+} from '@test/support/sessionDriver';
 
 it('check 5: covering the face for 3 s shows the prompt and stops the rep counter', async () => {
   const { faceTracker } = await renderSession();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/renderApp';
-import { openSession } from '@test/sessionDriver';
-import { PAYWALL_HEADLINE } from '@test/subscriptionFixtures';
+import { openSession } from '@test/support/sessionDriver';
+import { PAYWALL_HEADLINE } from '@test/support/subscriptionDriver';
 
 it('check 3: Start guided session opens the Paywall for a free user', async () => {
   await renderApp({ userType: 'free' });

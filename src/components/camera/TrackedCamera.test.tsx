@@ -1,8 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
-import { Profiler, useEffect } from 'react';
+import { Profiler } from 'react';
 import { View } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 
@@ -10,9 +9,10 @@ import { getFacePath } from '@/content/facePaths';
 import { LocaleProvider } from '@/context/LocaleProvider';
 import { ServicesContext } from '@/context/ServicesContext';
 import { FACE_LOST_TIMEOUT_MS } from '@/services/faceTracker';
-import { installFakeAppState, setAppState } from '@test/appState';
-import { advanceTime, pressButton } from '@test/interactions';
 import { createFakeServices } from '@test/renderApp';
+import { installFakeAppState, returnFromBackground, setAppState } from '@test/support/appState';
+import { advanceTime, pressButton } from '@test/support/interactions';
+import { installFakeWakeLock, isWakeLockHeld } from '@test/support/wakeLock';
 
 import { TrackedCamera } from './TrackedCamera';
 
@@ -26,16 +26,6 @@ const onStatusChange = jest.fn();
 const onRender = jest.fn();
 
 let services: ReturnType<typeof createFakeServices>;
-let isWakeLockHeld = false;
-
-function useFakeKeepAwake() {
-  useEffect(() => {
-    isWakeLockHeld = true;
-    return () => {
-      isWakeLockHeld = false;
-    };
-  }, []);
-}
 
 async function renderCamera() {
   const repProgress = makeMutable(0);
@@ -68,14 +58,14 @@ function getActiveResources() {
   return [
     services.camera.isPreviewMounted() && 'preview',
     services.faceTracker.isRunning() && 'tracker',
-    isWakeLockHeld && 'wakeLock',
+    isWakeLockHeld() && 'wakeLock',
   ].filter(Boolean);
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  jest.mocked(useKeepAwake).mockImplementation(useFakeKeepAwake);
+  installFakeWakeLock();
   installFakeAppState();
   services = createFakeServices();
 });
@@ -144,8 +134,7 @@ describe('resources', () => {
     const start = jest.spyOn(services.faceTracker, 'start');
     await renderCamera();
 
-    await setAppState('background');
-    await setAppState('active');
+    await returnFromBackground();
     await advanceTime(1000);
 
     expect(getActiveResources()).toEqual(['preview', 'tracker', 'wakeLock']);

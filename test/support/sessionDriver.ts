@@ -1,5 +1,6 @@
+import { renderApp, type RenderAppOptions } from '@test/renderApp';
+
 import { advanceTime, pressButton } from './interactions';
-import { renderApp, type RenderAppOptions } from './renderApp';
 
 /** Durations in Forehead Unwind, the routine that these drivers run. */
 export const COUNTDOWN_MS = 6000;

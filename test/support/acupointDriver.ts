@@ -3,16 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { AcupointId } from '@/content/acupointIds';
 import { storedFavorites } from '@/storage/favorites';
 
+import { createFavorites } from './factories';
 import { advanceTime, openTab, pressButton, pressControl } from './interactions';
 
 /** Stores `acupointIds` as favorites, oldest first. */
 export async function seedFavorites(acupointIds: readonly AcupointId[]) {
-  await storedFavorites.update(() =>
-    acupointIds.map((acupointId, index) => ({
-      acupointId,
-      createdAt: new Date(Date.UTC(2020, 0, index + 1)).toISOString(),
-    })),
-  );
+  await storedFavorites.update(() => createFavorites(...acupointIds));
 }
 
 export async function readFavoriteIds() {
