@@ -107,7 +107,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
     return record;
   }
 
-  function toReportedRecord<Owned extends EntitlementRecord>(record: Owned): Owned {
+  function getReportedRecord<Owned extends EntitlementRecord>(record: Owned): Owned {
     return omitsExpiry && record.source !== 'retained' ? { ...record, expiresAt: null } : record;
   }
 
@@ -120,7 +120,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
     // Read before the delay, so that a slow answer can be older than a later purchase.
     const records = await ownedRecords;
     await connectToStore();
-    return records.filter((record) => isRecordActive(record, Date.now())).map(toReportedRecord);
+    return records.filter((record) => isRecordActive(record, Date.now())).map(getReportedRecord);
   }
 
   async function purchase(productId: string): Promise<StoreRecord> {
@@ -129,7 +129,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
     if (!product) throw new BillingError('unavailable');
     if (mode === 'pending') pendingProduct = product;
     if (mode !== 'ok' && mode !== 'slow') throw new BillingError(mode);
-    return toReportedRecord(await recordPurchase(product));
+    return getReportedRecord(await recordPurchase(product));
   }
 
   function emitEntitlementsChanged(): void {

@@ -32,7 +32,7 @@ export function createApiClient(baseUrl: string): ApiClient {
   return {
     verifyProofs: async (proofs) => {
       const abortController = new AbortController();
-      const timer = setTimeout(() => abortController.abort(), API_TIMEOUT_MS);
+      const timeoutId = setTimeout(() => abortController.abort(), API_TIMEOUT_MS);
       try {
         const { data, response } = await client.POST('/v1/entitlements/verify', {
           body: { proofs },
@@ -41,7 +41,7 @@ export function createApiClient(baseUrl: string): ApiClient {
         if (!data) throw new Error(`Proof verification failed with HTTP ${response.status}`);
         return v.parse(v.pipe(v.array(proofResultSchema), v.length(proofs.length)), data.results);
       } finally {
-        clearTimeout(timer);
+        clearTimeout(timeoutId);
       }
     },
   };

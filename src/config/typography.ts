@@ -27,3 +27,9 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+/** The largest scale at which two characters fit one of seven columns on a 320 pt screen. */
+export const MAX_CALENDAR_FONT_SCALE = 1.4;
+/** Text over the camera stops growing at this scale, above which it would cover the face. */
+export const MAX_CAMERA_FONT_SCALE = 1.35;

@@ -1,11 +1,12 @@
 import type { TranslationKey } from '@/i18n/translations';
 
+import type { AcupointArea } from './acupoints';
 import type { MovementId } from './facePaths';
 import { getRoutineSteps } from './routines';
 import { estimateMinutes } from './routineStep';
 import { SCENARIO_IDS, type ScenarioId } from './scenarioIds';
 
-export type Area = 'brows' | 'forehead' | 'cheeks' | 'mouth' | 'jaw' | 'full';
+export type Area = AcupointArea | 'full';
 
 export interface Scenario {
   readonly id: ScenarioId;
@@ -17,7 +18,7 @@ export interface Scenario {
   /** Duration of the hands routine. */
   readonly estMinutes: number;
   /** The strokes that illustrate the scenario. */
-  readonly coverPathIds: readonly MovementId[];
+  readonly coverPathIds: readonly [MovementId, ...MovementId[]];
 }
 
 const SCENARIO_DEFINITIONS: Record<ScenarioId, Pick<Scenario, 'area' | 'coverPathIds'>> = {

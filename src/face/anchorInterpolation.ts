@@ -2,7 +2,7 @@ import { getElement } from './arrayElement';
 import type { OverlayAnchors } from './overlayAnchors';
 import { interpolatePoint } from './point';
 
-// After a longer interval the previous frame says nothing about the current velocity.
+// After a longer interval, the previous frame gives no valid estimate of the velocity.
 const MAX_INTERPOLATED_INTERVAL_MS = 200;
 // Moving to each frame over one interval trails a frame-by-frame display by half an interval on
 // average. Extrapolating the target by that half removes the added lag.

@@ -27,7 +27,7 @@ export function useEntitlementSync(): void {
   useEffect(() => {
     const nextExpiryMs = cache && getNextExpiryMs(cache, derivedAtMs);
     if (nextExpiryMs === null) return undefined;
-    const timer = setTimeout(() => startRefresh(), nextExpiryMs - derivedAtMs);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => startRefresh(), nextExpiryMs - derivedAtMs);
+    return () => clearTimeout(timeoutId);
   }, [cache, derivedAtMs]);
 }

@@ -85,7 +85,7 @@ async function refreshEntitlements(
   try {
     saveRecords(queryClient, await billing.getActiveEntitlements(), requestId);
   } catch {
-    // A failed query says nothing about the user's purchases, so the cache is kept.
+    // A failed query does not invalidate the cached records.
   }
   return deriveCurrentEntitlements(queryClient);
 }

@@ -52,7 +52,7 @@ export function useFeedbackForm({
   const isNoteEdited = note.trim() !== initialNote.trim();
   const isDirty = isNoteEdited || feeling !== log.feeling;
 
-  function writeAndClose(nextLog: SessionLog): void {
+  function saveLogAndClose(nextLog: SessionLog): void {
     Keyboard.dismiss();
     setStatus('editing');
     saveMutation.mutate(nextLog, { onSuccess: () => setStatus('closed') });
@@ -65,7 +65,7 @@ export function useFeedbackForm({
 
   function discardFeedback(): void {
     // Omits the write after a failure, so that full storage cannot block the exit.
-    if (isNewLog && !saveMutation.isError) writeAndClose(log);
+    if (isNewLog && !saveMutation.isError) saveLogAndClose(log);
     else setStatus('closed');
   }
 
@@ -89,7 +89,7 @@ export function useFeedbackForm({
     canSave: noteLength <= MAX_NOTE_LENGTH,
     isSaving: saveMutation.isPending,
     hasSaveFailed: saveMutation.isError,
-    saveFeedback: () => writeAndClose({ ...log, feeling, note: normalizeNote(note) }),
+    saveFeedback: () => saveLogAndClose({ ...log, feeling, note: normalizeNote(note) }),
     skipFeedback: isNoteEdited ? requestConfirmation : discardFeedback,
     isConfirmingDiscard: status === 'confirmingDiscard',
     discardFeedback,

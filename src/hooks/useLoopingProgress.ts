@@ -13,10 +13,10 @@ import {
 const REPEAT_FOREVER = -1;
 
 /**
- * Returns a value that runs from 0 to 1 every `periodSec` while the screen is focused. It ignores
+ * Returns a value that runs from 0 to 1 every `periodSeconds` while the screen is focused. It ignores
  * Reduce Motion, because it drives guidance; a decorative caller checks that setting itself.
  */
-export function useLoopingProgress(periodSec: number): SharedValue<number> {
+export function useLoopingProgress(periodSeconds: number): SharedValue<number> {
   const progress = useSharedValue(0);
   const isFocused = useIsFocused();
 
@@ -24,14 +24,14 @@ export function useLoopingProgress(periodSec: number): SharedValue<number> {
     if (!isFocused) return undefined;
 
     const cycle = withTiming(1, {
-      duration: periodSec * 1000,
+      duration: periodSeconds * 1000,
       easing: Easing.linear,
       reduceMotion: ReduceMotion.Never,
     });
     progress.set(0);
     progress.set(withRepeat(cycle, REPEAT_FOREVER, false, undefined, ReduceMotion.Never));
     return () => cancelAnimation(progress);
-  }, [isFocused, periodSec, progress]);
+  }, [isFocused, periodSeconds, progress]);
 
   return progress;
 }

@@ -11,7 +11,7 @@ import { useRootNavigation } from './useRootNavigation';
 import { useSingleFlight } from './useSingleFlight';
 import { useTimedEntitlementRefresh } from './useTimedEntitlementRefresh';
 
-/** After this time the cache decides. The refresh continues, and an open Paywall follows it. */
+/** After this timeout the cache is used. The refresh continues, and updates an open Paywall. */
 const REFRESH_TIMEOUT_MS = 2000;
 
 type NextRoute =
@@ -47,12 +47,12 @@ export function useOpenDestination(stackAction: 'push' | 'replace' = 'push'): De
     return permission === 'granted' ? destination : { name: 'Permission', params: { destination } };
   }
 
-  const openOnce = useSingleFlight(async (destination: GatedDestination) => {
+  const openNextRoute = useSingleFlight(async (destination: GatedDestination) => {
     setIsOpening(true);
     const { name, params } = await resolveNextRoute(destination);
     setIsOpening(false);
     if (navigation.isFocused()) navigation.dispatch(StackActions[stackAction](name, params));
   });
 
-  return { openDestination: (destination) => void openOnce(destination), isOpening };
+  return { openDestination: (destination) => void openNextRoute(destination), isOpening };
 }

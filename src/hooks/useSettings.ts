@@ -10,7 +10,7 @@ export function useSettings(): Settings {
   return useSuspenseQuery(settingsQuery).data;
 }
 
-/** Applies `changes` at once. If the write fails they hold for this launch, and a toast says so. */
+/** Applies `changes` at once. A failed write shows a toast, and keeps them in memory. */
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const queryClient = useQueryClient();
   const showToast = useShowToast();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { colors } from '@/config/theme';
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
-import { useReminderSync } from '@/hooks/useReminder';
+import { useReminderSync } from '@/hooks/useReminderSync';
 import { useSettings } from '@/hooks/useSettings';
 import { AcupointDetailScreen } from '@/screens/AcupointDetailScreen';
 import { BackupScreen } from '@/screens/BackupScreen';

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AcupointName } from '@/components/acupoints/AcupointName';
 import { FindAcupointPanel } from '@/components/acupoints/FindAcupointPanel';
-import { MAX_CAMERA_FONT_SCALE } from '@/components/camera/cameraLayout';
 import { FaceGuide } from '@/components/camera/FaceGuide';
 import { TrackedCamera } from '@/components/camera/TrackedCamera';
 import { Gradient, type GradientStop } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/config/theme';
+import { MAX_CAMERA_FONT_SCALE } from '@/config/typography';
 import { getAcupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

@@ -18,7 +18,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactNode 
   const isForMap = destination !== undefined && destination.name !== 'Session';
   const featuredBenefit = isForMap ? 'fullMap' : 'guided';
 
-  if (!isLocked)
+  if (!isLocked) {
     return (
       <PaywallSuccess
         featuredBenefit={featuredBenefit}
@@ -26,6 +26,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactNode 
         destination={destination}
       />
     );
+  }
   if (entitlements.needsConfirmation) return <PaywallConfirmation storeRequest={storeRequest} />;
   return <PaywallOffer featuredBenefit={featuredBenefit} storeRequest={storeRequest} />;
 }

@@ -99,7 +99,9 @@ async function purchaseSubscription(
 export function createStoreBilling(store: StoreBillingModule | null): StoreBilling {
   let purchaseInProgress: Promise<StoreRecord> | null = null;
 
-  async function callStore<T>(request: (store: StoreBillingModule) => Promise<T>): Promise<T> {
+  async function callStore<Result>(
+    request: (store: StoreBillingModule) => Promise<Result>,
+  ): Promise<Result> {
     if (store === null) throw new BillingError('unavailable');
     try {
       return await request(store);

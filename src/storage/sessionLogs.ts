@@ -5,7 +5,7 @@ import { type SessionLog, sessionLogSchema, sortLogsNewestFirst } from '@/domain
 import { parseEntry, readPairs, writeEntries } from './storageEntry';
 import { createTaskQueue } from './taskQueue';
 
-// One key per log: a damaged value costs one log, and no value nears Android's row size limit.
+// One key per log: a corrupt value affects one log, and no value reaches Android's row size limit.
 const KEY_PREFIX = 'sessionLog:';
 
 const enqueueTask = createTaskQueue();

@@ -6,7 +6,7 @@ import type { Acupoint } from '@/content/acupoints';
 import type { DiagramCrop } from '@/face/diagram';
 import type { Size } from '@/face/point';
 
-const PULSE_PERIOD_SEC = 2.4;
+const PULSE_PERIOD_SECONDS = 2.4;
 
 interface AcupointDiagramProps extends Size {
   acupoint: Acupoint;
@@ -24,7 +24,7 @@ export function AcupointDiagram({
     <FaceDiagram
       {...diagramProps}
       stillPaths={isMotionReduced ? [path] : undefined}
-      animation={isMotionReduced ? undefined : { path, tempoSec: PULSE_PERIOD_SEC }}
+      animation={isMotionReduced ? undefined : { path, tempoSec: PULSE_PERIOD_SECONDS }}
       hasFadedEdges
     />
   );

@@ -10,7 +10,6 @@ import type { Acupoint } from '@/content/acupoints';
 import { getAcupointScenarios } from '@/content/acupointScenarios';
 import { getFacePath } from '@/content/facePaths';
 import { useTranslation } from '@/context/LocaleProvider';
-import { getElement } from '@/face/arrayElement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSettings } from '@/hooks/useSettings';
@@ -30,11 +29,7 @@ export function AcupointRoutines({ acupoint }: { acupoint: Acupoint }): ReactNod
         {scenarios.map(({ scenario, isPressed }) => (
           <ListRow
             key={scenario.id}
-            leading={
-              !isLargeText && (
-                <FaceThumbnail path={getFacePath(getElement(scenario.coverPathIds, 0))} />
-              )
-            }
+            leading={!isLargeText && <FaceThumbnail path={getFacePath(scenario.coverPathIds[0])} />}
             title={t(scenario.titleKey)}
             subtitle={t(isPressed ? 'routines.phases.acupressure' : 'acupoints.detail.onStroke')}
             onPress={() =>

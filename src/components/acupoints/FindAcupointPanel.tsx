@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
+import { MAX_CAMERA_FONT_SCALE } from '@/config/typography';
 import type { Acupoint } from '@/content/acupoints';
 import { useTranslation } from '@/context/LocaleProvider';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 /** Keeps the panel below the chin and the face guide; longer text scrolls. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.28;

@@ -4,9 +4,9 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
+import { MAX_CAMERA_FONT_SCALE } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
-
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from './cameraLayout';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const OVAL_VIEW_BOX = '0 0 252 356';
 const OVAL_PATH =

@@ -49,7 +49,7 @@ export function TrackedCamera({
   useEffect(() => {
     reportStatus(hasFailed ? 'failed' : 'searching');
   }, [hasFailed, isActive]);
-  // The learned face shape outlasts a camera restart, but not the screen.
+  // The learned face shape persists across camera restarts, and is reset on unmount.
   useEffect(() => () => faceTracker.reset(), [faceTracker]);
 
   return (

@@ -21,7 +21,7 @@ export function TouchableCard({
   return <Touchable {...touchableProps} style={[styles.card, tone && tones[tone], style]} />;
 }
 
-/** A card of ListRows, which bring their own padding. */
+/** A card of ListRows, which have their own padding. */
 export function ListCard({ children }: { children: ReactNode }): ReactNode {
   return <Card style={styles.list}>{children}</Card>;
 }

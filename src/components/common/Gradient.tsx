@@ -61,3 +61,13 @@ export function Gradient({
     </SvgLayer>
   );
 }
+
+/** A radial gradient from `opacity` at the center to transparent at the edges of its parent. */
+export function Glow({ color, opacity }: { color: ColorName; opacity: number }): ReactNode {
+  const stops = [
+    { offset: 0, color, opacity },
+    { offset: 1, color, opacity: 0 },
+  ];
+
+  return <Gradient direction="radial" stops={stops} />;
+}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/config/theme';
+import { IsScrolledContext } from '@/context/IsScrolledContext';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 import { BackgroundFade } from './Background';
 import { IconButton } from './IconButton';
-import { IsScrolledContext } from './IsScrolledContext';
 import type { MaskStop } from './MaskedSvgLayer';
 import { Text } from './Text';
 

@@ -4,9 +4,9 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/config/theme';
+import { IsScrolledContext } from '@/context/IsScrolledContext';
 
 import { Background } from './Background';
-import { IsScrolledContext } from './IsScrolledContext';
 import { ScrollingContent } from './ScrollingContent';
 
 /** The scroll offset at which the text below a picture approaches a floating header. */

@@ -15,7 +15,7 @@ interface ScreenIntroductionProps {
   message: string;
 }
 
-/** The centered opening of a settings screen. */
+/** The centered icon, title and message at the top of a settings screen. */
 export function ScreenIntroduction({ icon, title, message }: ScreenIntroductionProps): ReactNode {
   return (
     <View style={styles.container}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/config/theme';
 
-import { Gradient } from './Gradient';
+import { Glow } from './Gradient';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -31,13 +31,7 @@ export function StatusMessage({
   return (
     <View style={styles.container}>
       <View style={styles.glow}>
-        <Gradient
-          direction="radial"
-          stops={[
-            { offset: 0, color: tone, opacity: 0.2 },
-            { offset: 1, color: tone, opacity: 0 },
-          ]}
-        />
+        <Glow color={tone} opacity={0.2} />
         <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
       </View>
       <Text role="heading" variant="title" align="center">

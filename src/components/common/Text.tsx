@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, colors } from '@/config/theme';
-import { type TextVariant, typography } from '@/config/typography';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '@/config/typography';
 
-export const MAX_FONT_SCALE = 2;
 /** Titles stop growing at this size, at which a long word still fits a 320 pt screen. */
 const MAX_FONT_SIZE = 40;
 

@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { TextLink } from './TextLink';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar and a one-button footer. */
+/** Positions the toast above the tab bar or a one-button footer. */
 const BOTTOM_OFFSET = 88;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Gradient } from '@/components/common/Gradient';
+import { Glow } from '@/components/common/Gradient';
 import { colors, type Tone } from '@/config/theme';
 import { type FacePathId, getFacePath } from '@/content/facePaths';
 import { DIAGRAM_CROPS } from '@/face/diagram';
@@ -23,13 +23,7 @@ export function GlowingFace({ pathIds, tone, style }: GlowingFaceProps): ReactNo
   return (
     <View onLayout={onLayout} style={style}>
       <View style={styles.glow}>
-        <Gradient
-          direction="radial"
-          stops={[
-            { offset: 0, color: tone, opacity: 0.3 },
-            { offset: 1, color: tone, opacity: 0 },
-          ]}
-        />
+        <Glow color={tone} opacity={0.3} />
       </View>
       {size && (
         <FaceDiagram

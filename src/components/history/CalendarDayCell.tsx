@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radii, sizes } from '@/config/theme';
+import { MAX_CALENDAR_FONT_SCALE } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
 import type { CalendarDay } from '@/domain/statistics';
 
 import { getDayLabel } from './dayLabel';
 import { DAY_TILE_SIZE, DayTile } from './DayTile';
-import { MAX_CALENDAR_FONT_SCALE } from './WeekdayLabel';
 
 const DOT_SIZE = 4;
 

@@ -34,7 +34,7 @@ export function MonthCalendar({
   onSelectDate,
 }: MonthCalendarProps): ReactNode {
   const firstWeekday = useFirstWeekday();
-  const hasRoomForCard = useWindowDimensions().width >= MIN_CARD_WINDOW_WIDTH;
+  const isCardLayout = useWindowDimensions().width >= MIN_CARD_WINDOW_WIDTH;
 
   const grid = (
     <View style={styles.grid}>
@@ -64,7 +64,7 @@ export function MonthCalendar({
     </View>
   );
 
-  return hasRoomForCard ? <Card style={styles.card}>{grid}</Card> : grid;
+  return isCardLayout ? <Card style={styles.card}>{grid}</Card> : grid;
 }
 
 const styles = StyleSheet.create({

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
+import { MAX_CALENDAR_FONT_SCALE } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
 import { addMonths, getMonth } from '@/domain/calendar';
 import { getMonthTotals, type LogIndex } from '@/domain/statistics';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-
-import { MAX_CALENDAR_FONT_SCALE } from './WeekdayLabel';
 
 interface MonthSwitcherProps {
   month: string;

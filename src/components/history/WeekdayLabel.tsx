@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/common/Text';
+import { MAX_CALENDAR_FONT_SCALE } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
-
-/** The largest scale at which two characters fit one of seven columns on a 320 pt screen. */
-export const MAX_CALENDAR_FONT_SCALE = 1.4;
 
 interface WeekdayLabelProps {
   date: string;

@@ -9,8 +9,8 @@ import { colors, spacing } from '@/config/theme';
 import { getFacePath } from '@/content/facePaths';
 import type { Scenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
-import { getElement } from '@/face/arrayElement';
-import { DIAGRAM_CROPS, getPathCrop } from '@/face/diagram';
+
+import { getScenarioCrop } from './scenarioCrop';
 
 const COVER_ASPECT_RATIO = 1.45;
 const HORIZONTAL_COVER_ASPECT_RATIO = 1.1;
@@ -43,10 +43,7 @@ export function ScenarioCard({
 }: ScenarioCardProps): ReactNode {
   const { t } = useTranslation();
   const paths = scenario.coverPathIds.map(getFacePath);
-  const crop =
-    scenario.area === 'full'
-      ? DIAGRAM_CROPS.face
-      : getPathCrop(getElement(paths, 0), AREA_CROP_HEIGHT_FRACTION);
+  const crop = getScenarioCrop(scenario, AREA_CROP_HEIGHT_FRACTION);
   const aspectRatio = isHorizontal ? HORIZONTAL_COVER_ASPECT_RATIO : COVER_ASPECT_RATIO;
   const duration = t('routines.minuteCount', { count: scenario.estMinutes });
   const title = t(scenario.titleKey);

@@ -9,8 +9,8 @@ import { getFacePath } from '@/content/facePaths';
 import { estimateMinutes, type RoutineStep } from '@/content/routineStep';
 import type { Scenario } from '@/content/scenarios';
 import { useTranslation } from '@/context/LocaleProvider';
-import { getElement } from '@/face/arrayElement';
-import { DIAGRAM_CROPS, getPathCrop } from '@/face/diagram';
+
+import { getScenarioCrop } from './scenarioCrop';
 
 const HERO_ASPECT_RATIO = 1.55;
 const HERO_TEMPO_SECONDS = 3;
@@ -27,7 +27,7 @@ export function ScenarioHero({ scenario, steps }: ScenarioHeroProps): ReactNode 
   const isMotionReduced = useReducedMotion();
   const width = useWindowDimensions().width - 2 * spacing.screen;
   const paths = scenario.coverPathIds.map(getFacePath);
-  const mainPath = getElement(paths, 0);
+  const mainPath = getFacePath(scenario.coverPathIds[0]);
   const summary = [
     t(`routines.areas.${scenario.area}`),
     t('routines.minuteCount', { count: estimateMinutes(steps) }),
@@ -39,11 +39,7 @@ export function ScenarioHero({ scenario, steps }: ScenarioHeroProps): ReactNode 
       <FaceDiagram
         width={width}
         height={width / HERO_ASPECT_RATIO}
-        crop={
-          scenario.area === 'full'
-            ? DIAGRAM_CROPS.face
-            : getPathCrop(mainPath, AREA_CROP_HEIGHT_FRACTION)
-        }
+        crop={getScenarioCrop(scenario, AREA_CROP_HEIGHT_FRACTION)}
         stillPaths={isMotionReduced ? paths : paths.slice(1)}
         animation={isMotionReduced ? undefined : { path: mainPath, tempoSec: HERO_TEMPO_SECONDS }}
         hasFadedEdges

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { MAX_CAMERA_FONT_SCALE } from '@/components/camera/cameraLayout';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
+import { MAX_CAMERA_FONT_SCALE } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
 import type { SessionPrompt } from '@/domain/sessionState';
 import type { SessionController } from '@/hooks/useSessionTimer';

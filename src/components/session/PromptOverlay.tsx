@@ -13,7 +13,7 @@ interface PromptOverlayProps {
   footerHeight: number | undefined;
 }
 
-/** Covers the camera image, below the header and footer, while a prompt holds the timer. */
+/** Covers the camera image, below the header and footer, while a prompt pauses the timer. */
 export function PromptOverlay({ prompt, footerHeight }: PromptOverlayProps): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(prompt === 'faceLost' ? t('camera.faceLost.title') : undefined);

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Gradient, type GradientStop } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { SessionController } from '@/hooks/useSessionTimer';
 

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Gradient, type GradientStop } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
 import { useTranslation } from '@/context/LocaleProvider';
 import { getCurrentStep, type SessionState } from '@/domain/sessionState';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
 import { SegmentedProgress } from './SegmentedProgress';

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Text } from '@/components/common/Text';
 import { colors, radii, spacing, type Tone } from '@/config/theme';
-import { typography } from '@/config/typography';
+import { MAX_CAMERA_FONT_SCALE, typography } from '@/config/typography';
 import { isOtherSide } from '@/content/routineStep';
 import { useTranslation } from '@/context/LocaleProvider';
 import {
@@ -15,6 +14,7 @@ import {
   type SessionState,
 } from '@/domain/sessionState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { SessionProgress } from '@/hooks/useSessionProgress';
 import type { Translate } from '@/i18n/translator';
 

@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { MAX_CAMERA_FONT_SCALE, useIsCompactLayout } from '@/components/camera/cameraLayout';
 import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { SheetSurface } from '@/components/common/SheetSurface';
 import { Text } from '@/components/common/Text';
+import { METHOD_ICONS } from '@/components/routines/methodIcons';
 import { sizes, spacing } from '@/config/theme';
+import { MAX_CAMERA_FONT_SCALE } from '@/config/typography';
 import type { Method } from '@/content/methods';
 import { useTranslation } from '@/context/LocaleProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const TILE_SIZE = 92;
 
-const TOOL_TIPS = [
+const TOOL_INSTRUCTIONS = [
   { name: 'angle', icon: 'speedometer-outline' },
   { name: 'edge', icon: 'gua-sha' },
   { name: 'pressure', icon: 'water-outline' },
@@ -22,38 +24,34 @@ const TOOL_TIPS = [
 ] as const satisfies readonly { name: string; icon: IconName }[];
 
 function SwitchIllustration({ nextTool, size }: { nextTool: Method; size: number }): ReactNode {
-  const isPickUp = nextTool === 'tool';
+  const isToolNext = nextTool === 'tool';
 
   return (
     <View style={styles.illustration}>
       <Icon
-        name={isPickUp ? 'hand-left-outline' : 'gua-sha'}
+        name={METHOD_ICONS[isToolNext ? 'hands' : 'tool']}
         size={size * 0.6}
         color="textSecondary"
       />
       <Icon name="arrow-forward" size={24} color="textSecondary" />
-      <IconTile
-        icon={isPickUp ? 'gua-sha' : 'hand-left-outline'}
-        tone={isPickUp ? 'jade' : 'accent'}
-        size={size}
-      />
+      <IconTile icon={METHOD_ICONS[nextTool]} tone={isToolNext ? 'jade' : 'accent'} size={size} />
     </View>
   );
 }
 
-function ToolTips(): ReactNode {
+function ToolInstructions(): ReactNode {
   const { t } = useTranslation();
 
-  return TOOL_TIPS.map(({ name, icon }) => {
+  return TOOL_INSTRUCTIONS.map(({ name, icon }) => {
     const isCaution = name === 'handsInstead';
     return (
-      <View key={name} style={styles.tip}>
+      <View key={name} style={styles.instruction}>
         <Icon name={icon} size={22} color={isCaution ? 'amber' : 'jade'} />
         <Text
           variant="bodyLarge"
           color={isCaution ? 'amber' : 'textBody'}
           maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}
-          style={styles.tipText}
+          style={styles.instructionText}
         >
           {t(`session.toolSwitch.tool.${name}`)}
         </Text>
@@ -88,7 +86,7 @@ export function ToolSwitchCard({ nextTool, onContinue }: ToolSwitchCardProps): R
             {title}
           </Text>
           {nextTool === 'tool' ? (
-            <ToolTips />
+            <ToolInstructions />
           ) : (
             <Text variant="bodyLarge" align="center" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE}>
               {t('session.toolSwitch.hands.hint')}
@@ -114,7 +112,7 @@ const styles = StyleSheet.create({
     gap: spacing.screen,
   },
   text: { gap: spacing.sm },
-  tip: { flexDirection: 'row', gap: spacing.sm },
-  tipText: { flex: 1 },
+  instruction: { flexDirection: 'row', gap: spacing.sm },
+  instructionText: { flex: 1 },
   tallButton: { minHeight: 68 },
 });

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { MAX_FONT_SCALE, Text } from '@/components/common/Text';
+import { Text } from '@/components/common/Text';
 import { colors, radii, spacing } from '@/config/theme';
-import { typography } from '@/config/typography';
+import { MAX_FONT_SCALE, typography } from '@/config/typography';
 import { useTranslation } from '@/context/LocaleProvider';
 import { MAX_NOTE_LENGTH } from '@/domain/sessionLog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

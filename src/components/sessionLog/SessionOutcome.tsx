@@ -10,11 +10,11 @@ import type { SessionLog } from '@/domain/sessionLog';
 
 const RING_RADIUS = 38;
 const RING_CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
-const RING_SIZE_PER_WINDOW_HEIGHT = 0.14;
+const RING_WINDOW_HEIGHT_FRACTION = 0.14;
 
 /** A check mark inside a ring that is filled clockwise to `fraction`. */
 function CompletionRing({ fraction }: { fraction: number }): ReactNode {
-  const size = useWindowDimensions().height * RING_SIZE_PER_WINDOW_HEIGHT;
+  const size = useWindowDimensions().height * RING_WINDOW_HEIGHT_FRACTION;
 
   return (
     <View aria-hidden style={styles.ring}>

@@ -20,8 +20,8 @@ export function SlowStorePrompt({ onCancel, children }: SlowStorePromptProps): R
   const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SLOW_STORE_THRESHOLD_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setIsSlow(true), SLOW_STORE_THRESHOLD_MS);
+    return () => clearTimeout(timeoutId);
   }, []);
 
   if (!isSlow) return children;
