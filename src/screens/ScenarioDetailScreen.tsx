@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { NavigationBar } from '@/components/common/NavigationBar';
@@ -10,7 +10,7 @@ import { PreparationSection } from '@/components/routines/PreparationSection';
 import { ScenarioHero } from '@/components/routines/ScenarioHero';
 import { StepList } from '@/components/routines/StepList';
 import { ToolGuideSection } from '@/components/routines/ToolGuideSection';
-import { METHODS } from '@/content/methods';
+import { type Method, METHODS } from '@/content/methods';
 import { getPreparation } from '@/content/preparation';
 import { getRoutineSteps } from '@/content/routines';
 import { getScenario } from '@/content/scenarios';
@@ -22,11 +22,18 @@ import type { RootScreenProps } from '@/navigation/routes';
 export function ScenarioDetailScreen({ route }: RootScreenProps<'ScenarioDetail'>): ReactNode {
   const { scenarioId } = route.params;
   const { t } = useTranslation();
-  const { method } = useSettings();
+  const settings = useSettings();
   const updateSettings = useUpdateSettings();
+  // Settings render one task after an update, too late for a Start press that is already queued.
+  const [method, setMethod] = useState(settings.method);
   const { icon, accessibilityHint, isStarting, startSession } = useSessionStart(scenarioId, method);
   const scenario = getScenario(scenarioId);
   const steps = getRoutineSteps(scenarioId, method);
+
+  function selectMethod(nextMethod: Method): void {
+    setMethod(nextMethod);
+    updateSettings({ method: nextMethod });
+  }
 
   return (
     <Screen
@@ -50,7 +57,7 @@ export function ScenarioDetailScreen({ route }: RootScreenProps<'ScenarioDetail'
           icon: METHOD_ICONS[value],
         }))}
         selectedValue={method}
-        onSelect={(value) => updateSettings({ method: value })}
+        onSelect={selectMethod}
       />
       {method === 'tool' && (
         <Text variant="caption" color="amber">
