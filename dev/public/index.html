@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* Unlike a phone, react-native-web ignores thumbColor while a Switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
     <script>
       // The document language selects the system font for Chinese and Japanese glyphs.

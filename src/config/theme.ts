@@ -20,6 +20,7 @@ export const colors = {
   textOnAccent: '#04121F',
 
   accent: '#67E8F9',
+  accentDeep: '#0891B2',
   accentFill: '#22D3EE24',
   accentBorder: '#67E8F952',
   jade: '#5EEAD4',

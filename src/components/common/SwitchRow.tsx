@@ -6,7 +6,7 @@ import { colors } from '@/config/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
-const TRACK_COLORS = { false: colors.track, true: colors.accent };
+const TRACK_COLORS = { false: colors.track, true: colors.accentDeep };
 
 interface SwitchRowProps {
   icon: IconName;
