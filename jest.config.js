@@ -21,4 +21,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // With a cold cache, the first render in a file includes Babel's transform of React Native.
   testTimeout: 120_000,
+  // A worker's heap grows with each whole-app file, and a large heap delays its exit.
+  workerIdleMemoryLimit: '800MB',
 };
